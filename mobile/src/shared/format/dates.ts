@@ -1,0 +1,26 @@
+import { format, isSameMonth, isThisYear, parseISO } from 'date-fns';
+
+/** A calendar date as `YYYY-MM-DD`. date-fns' `parseISO` reads it as local midnight. */
+export type DateString = string;
+
+/** Uses the local date components, because `toISOString` shifts the day outside UTC. */
+export function toDateString(date: Date): DateString {
+  return format(date, 'yyyy-MM-dd');
+}
+
+/** Returns "Apr 9" for a date or an ISO timestamp, with the year unless it is the current one. */
+export function formatDate(isoDate: string): string {
+  const date = parseISO(isoDate);
+  return format(date, isThisYear(date) ? 'MMM d' : 'MMM d, yyyy');
+}
+
+/** Returns "Apr 9 – 12", "Apr 29 – May 2", "From Apr 9", "Until Apr 12" or "No dates". */
+export function formatDateRange(startDate: DateString | null, endDate: DateString | null): string {
+  if (!startDate) return endDate ? `Until ${formatDate(endDate)}` : 'No dates';
+  if (!endDate) return `From ${formatDate(startDate)}`;
+  if (startDate === endDate) return formatDate(startDate);
+
+  const end = parseISO(endDate);
+  const canOmitMonth = isSameMonth(parseISO(startDate), end) && isThisYear(end);
+  return `${formatDate(startDate)} – ${canOmitMonth ? format(end, 'd') : formatDate(endDate)}`;
+}

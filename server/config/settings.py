@@ -20,6 +20,7 @@ SECRET_KEY: str = env.str("SECRET_KEY")
 PUBLIC_URL: str = env.str("PUBLIC_URL").rstrip("/")
 REDIS_URL: str = env.str("REDIS_URL")
 GEOCODER_URL: str = env.str("GEOCODER_URL")
+GEOCODER_TIMEOUT_SECONDS = 4
 
 INSTALLED_APPS = [
     "seenthere.console",
@@ -194,6 +195,8 @@ REST_FRAMEWORK: dict[str, Any] = {
 
 # Keyed by a view's `throttle_scope`. Counted per user, or per client address when signed out.
 RATE_LIMITS = {
+    "geocode": "60/minute",
+    "create_place": "300/hour",
     "request_code": "30/hour",
     "request_code_per_email": "5/hour",
     "verify_code": "100/hour",
@@ -209,7 +212,12 @@ SPECTACULAR_SETTINGS = {
     "COMPONENT_SPLIT_REQUEST": True,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_SUFFIX": "",
-    "ENUM_NAME_OVERRIDES": {},
+    "ENUM_NAME_OVERRIDES": {
+        "ArticleKind": "seenthere.magazine.models.ArticleKind",
+        "BookmarkTargetType": "seenthere.bookmarks.models.BookmarkTargetType",
+        "Mood": "seenthere.catalog.choices.Mood",
+        "PlaceSource": "seenthere.catalog.choices.PlaceSource",
+    },
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.hooks.postprocess_schema_enums",
         "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields",

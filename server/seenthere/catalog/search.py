@@ -1,0 +1,52 @@
+"""Name matching that ignores case, spacing, punctuation, accents and Unicode form."""
+
+import unicodedata
+from typing import Any
+
+from django.db import models
+from django.db.models import Q
+
+MAX_QUERY_LENGTH = 200
+TRIGRAM_LENGTH = 3
+
+
+def normalize_name(text: str) -> str:
+    """Return the letters and digits of `text`, case-folded and decomposed.
+
+    Decomposition splits Hangul into jamo, so a half-typed syllable ("제ㅈ") matches "제주".
+    """
+    decomposed = unicodedata.normalize("NFKD", text).casefold()
+    return "".join(character for character in decomposed if character.isalnum())
+
+
+def build_name_filter(text: str) -> Q:
+    """Match rows whose `search_text` contains `text`; text without letters or digits matches none.
+
+    A shorter text than a trigram matches only the start of a name, which the index can serve.
+    """
+    key = normalize_name(text)
+    if not key:
+        return Q(pk__in=[])
+    return Q(search_text__contains=key if len(key) >= TRIGRAM_LENGTH else f" {key}")
+
+
+def build_name_prefix_filter(text: str) -> Q:
+    """Match rows with a whole name that `text` starts with, as "Jeju Island" does with "Jeju"."""
+    key = normalize_name(text)
+    prefixes = [key[:length] for length in range(TRIGRAM_LENGTH, len(key))]
+    if not prefixes:
+        return Q(pk__in=[])
+    return Q(search_text__regex=f" ({'|'.join(prefixes)}) ")
+
+
+class SearchTextField(models.TextField[str, str]):
+    """Stores the model's `get_search_names()`, normalized, with a space on both sides of each.
+
+    Like `auto_now`, it is set by `save()` and `bulk_create()`, but not by `update()`.
+    """
+
+    def pre_save(self, model_instance: Any, add: bool) -> str:
+        keys = [normalize_name(name) for name in model_instance.get_search_names() if name]
+        search_text = f" {' '.join(keys)} "
+        setattr(model_instance, self.attname, search_text)
+        return search_text

@@ -21,6 +21,8 @@ interface ListRowProps {
   /** `checkbox` and `radio` draw their indicator from `isChecked`. */
   role?: 'button' | 'checkbox' | 'radio';
   isChecked?: boolean;
+  /** Draws a checked indicator in a muted colour, for a state that a press does not change. */
+  isLocked?: boolean;
   isDestructive?: boolean;
   isDisabled?: boolean;
   hasDivider?: boolean;
@@ -36,6 +38,7 @@ export function ListRow({
   trailing,
   role = 'button',
   isChecked = false,
+  isLocked = false,
   isDestructive = false,
   isDisabled = false,
   hasDivider = false,
@@ -73,7 +76,7 @@ export function ListRow({
         <Icon
           name={checkIcons[role][isChecked ? 'checked' : 'unchecked']}
           size={24}
-          color={isChecked ? 'brand' : 'subtle-foreground'}
+          color={isChecked && !isLocked ? 'brand' : 'subtle-foreground'}
         />
       )}
     </Pressable>

@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useCallback, useContext, type ReactNode } from 'react';
+import { createContext, useCallback, useContext, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -40,15 +40,18 @@ interface SheetProps {
   title: string;
   /** Must unmount the sheet. A swipe, the backdrop, Close and Android's back button all call it. */
   onClose: () => void;
+  /** An action that stays at the bottom edge while `children` scroll. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A bottom sheet that is open while it is mounted. It fits `children`, and scrolls if they overflow. */
-export function Sheet({ overline, title, onClose, children }: SheetProps): ReactNode {
+export function Sheet({ overline, title, onClose, footer, children }: SheetProps): ReactNode {
   const { modalRef, handleDismiss } = useSheetPresentation(onClose);
   const topInset = useContext(SheetTopInsetContext);
   const safeAreaTop = useSafeAreaInsets().top;
   const paddingBottom = useBottomPadding();
+  const [footerHeight, setFooterHeight] = useState(0);
 
   // The library uses this function as a component type, so a new identity remounts the backdrop.
   const renderBackdrop = useCallback(
@@ -79,27 +82,40 @@ export function Sheet({ overline, title, onClose, children }: SheetProps): React
       backdropComponent={renderBackdrop}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          className="px-gutter"
-          style={{ paddingBottom }}
-        >
-          <View className="mb-3 flex-row items-start gap-2">
-            <View className="min-h-11 flex-1 justify-center">
-              {overline ? <Text variant="overline">{overline}</Text> : null}
-              <Text role="heading" variant="title" numberOfLines={3}>
-                {title}
-              </Text>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        className="flex-1"
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            className="px-gutter"
+            style={{ paddingBottom: footer ? footerHeight : paddingBottom }}
+          >
+            <View className="mb-3 flex-row items-start gap-2">
+              <View className="min-h-11 flex-1 justify-center">
+                {overline ? <Text variant="overline">{overline}</Text> : null}
+                <Text role="heading" variant="title" numberOfLines={3}>
+                  {title}
+                </Text>
+              </View>
+              <IconButton icon="close" label="Close" onPress={onClose} className="-mr-2.5" />
             </View>
-            <IconButton icon="close" label="Close" onPress={onClose} className="-mr-2.5" />
+            {children}
           </View>
-          {children}
-        </View>
-      </BottomSheetScrollView>
+        </BottomSheetScrollView>
+        {footer ? (
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            className="absolute inset-x-px bottom-0 bg-background px-gutter pt-2.5"
+            style={{ paddingBottom }}
+          >
+            {footer}
+          </View>
+        ) : null}
+      </View>
     </BottomSheetModal>
   );
 }

@@ -20,6 +20,7 @@ SECRET_KEY: str = env.str("SECRET_KEY")
 PUBLIC_URL: str = env.str("PUBLIC_URL").rstrip("/")
 REDIS_URL: str = env.str("REDIS_URL")
 GEOCODER_URL: str = env.str("GEOCODER_URL")
+OEMBED_URL: str = env.str("OEMBED_URL", "https://www.youtube.com/oembed")
 GEOCODER_TIMEOUT_SECONDS = 4
 
 INSTALLED_APPS = [
@@ -27,7 +28,6 @@ INSTALLED_APPS = [
     "unfold",
     "unfold.contrib.filters",
     "unfold.contrib.forms",
-    "unfold.contrib.import_export",
     "django.contrib.admin",
     "django.contrib.auth",
     "django.contrib.contenttypes",
@@ -39,7 +39,6 @@ INSTALLED_APPS = [
     "django_filters",
     "django_structlog",
     "drf_spectacular",
-    "import_export",
     "rest_framework",
     "seenthere.core",
     "seenthere.accounts",
@@ -198,7 +197,7 @@ RATE_LIMITS = {
     "geocode": "60/minute",
     "create_place": "300/hour",
     "request_code": "30/hour",
-    "request_code_per_email": "5/hour",
+    "request_code_per_email": "10/hour",
     "verify_code": "100/hour",
     "invite_lookup": "60/hour",
     "console_login": "20/hour",
@@ -209,6 +208,7 @@ SPECTACULAR_SETTINGS = {
     "DESCRIPTION": "Travel videos, the places in them, and shared trip plans.",
     "VERSION": "1.0.0",
     "CAMELIZE_NAMES": True,
+    "COMPONENT_SPLIT_PATCH": False,
     "COMPONENT_SPLIT_REQUEST": True,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_SUFFIX": "",

@@ -9,6 +9,7 @@ os.environ.update(
     REDIS_URL="",
     EMAIL_URL="memorymail://",
     GEOCODER_URL="http://geocoder.invalid",
+    OEMBED_URL="",
     DATABASE_POOL_SIZE="25",
 )
 

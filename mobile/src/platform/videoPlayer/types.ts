@@ -3,7 +3,7 @@ import type { Ref } from 'react';
 export type PlayerFailure = 'removed' | 'embeddingDisabled' | 'neverReady' | 'playbackError';
 
 export interface VideoPlayerHandle {
-  /** Before the player is ready, the last requested position is queued. */
+  /** Plays from `seconds`. Before the player is ready, the last requested position is queued. */
   seekTo(seconds: number): void;
 }
 
@@ -12,6 +12,8 @@ export interface VideoPlayerProps {
   ref?: Ref<VideoPlayerHandle>;
   providerVideoId: string;
   thumbnailUrl: string;
+  /** Pauses playback, for example while another screen covers the player. */
+  isSuspended?: boolean;
   onTimeChange: (seconds: number) => void;
   onFailure: (failure: PlayerFailure) => void;
 }

@@ -1,0 +1,3 @@
+import 'tsx/cjs';
+
+export { baseConfig as default } from '../../mobile/app.config';

@@ -1,0 +1,139 @@
+// Lets this file import other TypeScript modules.
+import 'tsx/cjs';
+
+import path from 'node:path';
+
+import type { ExpoConfig } from 'expo/config';
+import { withDangerousMod } from 'expo/config-plugins';
+
+import { version } from './package.json';
+import { APP_ID } from './src/platform/appId';
+import { palettes } from './src/shared/theme/tokens';
+
+// Absolute, because other entry points load `baseConfig` from their own directories.
+const ASSET_DIRECTORY = path.join(__dirname, 'assets');
+
+/** The settings that do not depend on the environment. */
+export const baseConfig: ExpoConfig = {
+  name: 'SeenThere',
+  slug: 'seenthere',
+  scheme: 'seenthere',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: path.join(ASSET_DIRECTORY, 'icon.png'),
+  experiments: { reactCompiler: true },
+};
+
+const plugins: ExpoConfig['plugins'] = [
+  [
+    'expo-splash-screen',
+    {
+      image: path.join(ASSET_DIRECTORY, 'splash-icon.png'),
+      imageWidth: 160,
+      backgroundColor: palettes.light.background,
+      dark: {
+        image: path.join(ASSET_DIRECTORY, 'splash-icon-dark.png'),
+        backgroundColor: palettes.dark.background,
+      },
+    },
+  ],
+  [
+    'expo-location',
+    {
+      locationWhenInUsePermission:
+        'SeenThere uses your location to show where you are on the map and the popular spots near you.',
+      locationAlwaysAndWhenInUsePermission: false,
+      locationAlwaysPermission: false,
+      motionUsagePermission: false,
+    },
+  ],
+  ['expo-secure-store', { faceIDPermission: false }],
+  ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],
+  // Firebase's Swift packages need dynamic frameworks, which react-native-maps does not support.
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+  [
+    'expo-build-properties',
+    { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+  ],
+];
+
+const nativeVariables = {
+  android: ['GOOGLE_MAPS_ANDROID_API_KEY', 'GOOGLE_SERVICES_JSON'],
+  ios: ['GOOGLE_SERVICES_PLIST'],
+};
+
+function getRequiredVariable(name: string): string {
+  const { [name]: value } = process.env;
+  if (!value) throw new Error(`${name} is not set. See docs/phone-builds.md.`);
+  return value;
+}
+
+function getApiHostname(): string {
+  const apiUrl = getRequiredVariable('EXPO_PUBLIC_API_URL');
+  const url = URL.parse(apiUrl);
+  if (url?.origin !== apiUrl) {
+    throw new Error(`EXPO_PUBLIC_API_URL must be an origin with no path, but is "${apiUrl}".`);
+  }
+  if (process.env.NODE_ENV === 'production' && url.protocol !== 'https:') {
+    throw new Error(`EXPO_PUBLIC_API_URL must use HTTPS in production, but is "${apiUrl}".`);
+  }
+  return url.hostname;
+}
+
+/** Requires `nativeVariables` when `expo prebuild` generates the project that needs them. */
+function withRequiredVariables(config: ExpoConfig): ExpoConfig {
+  return (['android', 'ios'] as const).reduce(
+    (result, platform) =>
+      withDangerousMod(result, [
+        platform,
+        (modConfig) => {
+          nativeVariables[platform].forEach(getRequiredVariable);
+          return modConfig;
+        },
+      ]),
+    config,
+  );
+}
+
+export default function createConfig(): ExpoConfig {
+  const hostname = getApiHostname();
+  const buildNumber = process.env.BUILD_NUMBER ?? '1';
+  return withRequiredVariables({
+    ...baseConfig,
+    plugins,
+    ios: {
+      bundleIdentifier: APP_ID,
+      buildNumber,
+      associatedDomains: [`applinks:${hostname}`],
+      googleServicesFile: process.env.GOOGLE_SERVICES_PLIST,
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: APP_ID,
+      versionCode: Number(buildNumber),
+      googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+      adaptiveIcon: {
+        foregroundImage: path.join(ASSET_DIRECTORY, 'adaptive-icon.png'),
+        monochromeImage: path.join(ASSET_DIRECTORY, 'adaptive-icon-monochrome.png'),
+        backgroundColor: palettes.light.brand,
+      },
+      // Expo's project template requests these, and the app uses none of them.
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+      ],
+      intentFilters: [
+        {
+          action: 'VIEW',
+          autoVerify: true,
+          category: ['BROWSABLE', 'DEFAULT'],
+          data: [{ scheme: 'https', host: hostname, pathPrefix: '/join/' }],
+        },
+      ],
+    },
+  });
+}

@@ -1,0 +1,44 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { Marker } from 'react-native-maps';
+
+import { PinView } from './PinView';
+import { toCoordinate } from './conversions';
+import type { MapPin } from './types';
+
+const SNAPSHOT_DELAY_MS = 500;
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+
+interface PinMarkerProps {
+  pin: MapPin;
+  onPress?: (pinId: string) => void;
+}
+
+/**
+ * Android draws a marker from a bitmap of its view. Tracking renews that bitmap continuously,
+ * so it runs only from a change of appearance until the view has been drawn.
+ */
+export function PinMarker({ pin, onPress }: PinMarkerProps): ReactNode {
+  const appearance = [pin.color, pin.icon, pin.text, pin.size, pin.isSelected].join();
+  const [drawnAppearance, setDrawnAppearance] = useState<string>();
+
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawnAppearance(appearance), SNAPSHOT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [appearance]);
+
+  return (
+    <Marker
+      accessible
+      accessibilityRole="button"
+      accessibilityLabel={pin.label}
+      coordinate={toCoordinate(pin)}
+      anchor={CENTER_ANCHOR}
+      zIndex={pin.isSelected ? 1 : 0}
+      tracksViewChanges={drawnAppearance !== appearance}
+      stopPropagation
+      onPress={() => onPress?.(pin.id)}
+    >
+      <PinView pin={pin} />
+    </Marker>
+  );
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { hasDateRange } from '@/features/itinerary/days';
+import { canSplitIntoDays } from '@/features/itinerary/split/splitIntoDays';
+import { useShareItinerary } from '@/features/itinerary/useShareItinerary';
+import type { Plan } from '@/shared/api/types';
+import { useCurrentUser } from '@/shared/session/useSession';
+import { ListRow } from '@/shared/ui/ListRow';
+import { Sheet } from '@/shared/ui/Sheet';
+import { Text } from '@/shared/ui/Text';
+
+interface PlanMenuSheetProps {
+  plan: Plan;
+  day: number | undefined;
+  onOpenSheet: (name: 'members' | 'split' | 'delete') => void;
+  onClose: () => void;
+}
+
+export function PlanMenuSheet({ plan, day, onOpenSheet, onClose }: PlanMenuSheetProps): ReactNode {
+  const navigation = useNavigation();
+  const shareItinerary = useShareItinerary();
+  const isOwner = useCurrentUser().id === plan.ownerId;
+
+  function openDayGuide(): void {
+    onClose();
+    navigation.navigate('DayGuide', { planId: plan.id, day });
+  }
+
+  function shareAsText(): void {
+    onClose();
+    void shareItinerary(plan);
+  }
+
+  function openEditor(): void {
+    onClose();
+    navigation.navigate('EditPlan', { planId: plan.id });
+  }
+
+  return (
+    <Sheet title="Plan options" onClose={onClose}>
+      {canSplitIntoDays(plan) && (
+        <ListRow
+          icon="calendar-outline"
+          title="Split into days"
+          onPress={() => onOpenSheet('split')}
+        />
+      )}
+      {plan.items.length > 0 && (
+        <>
+          <ListRow icon="compass-outline" title="Day guide" onPress={openDayGuide} />
+          <ListRow icon="share-outline" title="Share as text" onPress={shareAsText} />
+        </>
+      )}
+      <ListRow icon="people-outline" title="Members" onPress={() => onOpenSheet('members')} />
+      {!hasDateRange(plan) && (
+        <ListRow icon="today-outline" title="Number of days" onPress={openEditor} />
+      )}
+      {isOwner && (
+        <>
+          <ListRow
+            icon="pencil-outline"
+            title="Rename"
+            trailing={<Text variant="secondary">Title and dates</Text>}
+            onPress={openEditor}
+          />
+          <ListRow
+            icon="trash-outline"
+            title="Delete"
+            isDestructive
+            onPress={() => onOpenSheet('delete')}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}

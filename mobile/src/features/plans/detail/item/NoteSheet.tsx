@@ -1,0 +1,45 @@
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '@/shared/ui/Button';
+import { Sheet } from '@/shared/ui/Sheet';
+import { Text } from '@/shared/ui/Text';
+import { TextField } from '@/shared/ui/TextField';
+
+const MAX_NOTE_LENGTH = 500;
+
+interface NoteSheetProps {
+  placeName: string;
+  note: string;
+  onSave: (note: string) => void;
+  onClose: () => void;
+}
+
+/** Edits a note. Every way of closing the sheet saves it, so that typed text is never lost. */
+export function NoteSheet({ placeName, note, onSave, onClose }: NoteSheetProps): ReactNode {
+  // Until the user types, the field follows `note`, and closing cannot overwrite a friend's edit.
+  const [draft, setDraft] = useState<string | null>(null);
+  const text = draft ?? note;
+
+  function saveAndClose(): void {
+    if (text.trim() !== note) onSave(text.trim());
+    onClose();
+  }
+
+  return (
+    <Sheet overline="Note for everyone" title={placeName} onClose={saveAndClose}>
+      <TextField
+        label="Note"
+        isLabelHidden
+        multiline
+        placeholder="Opening hours, what to order, who books…"
+        maxLength={MAX_NOTE_LENGTH}
+        value={text}
+        onChangeText={setDraft}
+      />
+      <Text variant="timestamp" className="mb-3 mt-1.5 self-end px-1">
+        {`${text.length} / ${MAX_NOTE_LENGTH}`}
+      </Text>
+      <Button label="Save note" onPress={saveAndClose} />
+    </Sheet>
+  );
+}

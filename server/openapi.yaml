@@ -58,6 +58,58 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /auth/request-code:
+    post:
+      operationId: authRequestCodeCreate
+      description: Email a sign-in code, which replaces any earlier one.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInCodeRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/sign-out:
+    post:
+      operationId: authSignOutCreate
+      description: Revoke the request's bearer token.
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/verify:
+    post:
+      operationId: authVerifyCreate
+      description: Exchange a sign-in code for a bearer token. A new email gets a
+        new account.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /bookmarks:
     get:
       operationId: bookmarksList
@@ -180,6 +232,105 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /invites/{code}:
+    get:
+      operationId: invitesRetrieve
+      parameters:
+      - in: path
+        name: code
+        schema:
+          type: string
+        required: true
+      tags:
+      - invites
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvitePreview'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /invites/{code}/join:
+    post:
+      operationId: invitesJoinCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 255
+        description: A request that repeats a key changes nothing.
+      - in: path
+        name: code
+        schema:
+          type: string
+        required: true
+      tags:
+      - invites
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /me:
+    get:
+      operationId: meRetrieve
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: mePartialUpdate
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UserUpdateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: meDestroy
+      description: Delete the account with its bookmarks, slot results and owned plans.
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /places:
     post:
       operationId: placesCreate
@@ -224,6 +375,462 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PlaceDetail'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /plans:
+    get:
+      operationId: plansList
+      parameters:
+      - name: cursor
+        in: query
+        description: The cursor in the previous page's `next` URL.
+        schema:
+          type: string
+      tags:
+      - plans
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPlanSummaryList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: plansCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 255
+        description: A request that repeats a key changes nothing.
+      tags:
+      - plans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PlanCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /plans/{id}:
+    get:
+      operationId: plansRetrieve
+      parameters:
+      - in: header
+        name: If-None-Match
+        schema:
+          type: string
+        description: The revision that the client has, in double quotes.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plans
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
+          description: ''
+        '304':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: plansPartialUpdate
+      description: The owner may change any field, and a member `dayCount`. Both dates
+        override it.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 255
+        description: A request that repeats a key changes nothing.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PlanUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: plansDestroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 255
+        description: A request that repeats a key changes nothing.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plans
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /plans/{id}/invite/reset:
+    post:
+      operationId: plansInviteResetCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 255
+        description: A request that repeats a key changes nothing.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plans
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /plans/{id}/items:
+    post:
+      operationId: plansItemsCreate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 255
+        description: A request that repeats a key changes nothing.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewItemRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /plans/{id}/items/{placeId}:
+    patch:
+      operationId: plansItemsPartialUpdate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 255
+        description: A request that repeats a key changes nothing.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: placeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ItemUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: plansItemsDestroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 255
+        description: A request that repeats a key changes nothing.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: placeId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plans
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /plans/{id}/items/batch:
+    post:
+      operationId: plansItemsBatchCreate
+      description: Add several places, skipping those that the plan already has.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 255
+        description: A request that repeats a key changes nothing.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewItemsRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: plansItemsBatchPartialUpdate
+      description: Assign items to days, and move them to the end of the order in
+        the listed sequence.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 255
+        description: A request that repeats a key changes nothing.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DayAssignmentsRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /plans/{id}/items/order:
+    put:
+      operationId: plansItemsOrderUpdate
+      description: Reorder the items. Unknown ids are ignored, and unlisted items
+        go to the end.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 255
+        description: A request that repeats a key changes nothing.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ItemOrderRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /plans/{id}/members/{userId}:
+    delete:
+      operationId: plansMembersDestroy
+      description: Leave the plan (204) or, as its owner, remove a member and reset
+        the invite (200).
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 255
+        description: A request that repeats a key changes nothing.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plans
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
+          description: ''
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /plans/{id}/owner:
+    put:
+      operationId: plansOwnerUpdate
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 255
+        description: A request that repeats a key changes nothing.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OwnerRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -594,6 +1201,31 @@ components:
       - nature
       - other
       type: string
+    DayAssignmentRequest:
+      type: object
+      properties:
+        placeId:
+          type: string
+          format: uuid
+        day:
+          type: integer
+          minimum: 1
+          nullable: true
+      required:
+      - placeId
+    DayAssignmentsRequest:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/DayAssignmentRequest'
+        dayCount:
+          type: integer
+          maximum: 366
+          minimum: 0
+      required:
+      - items
     GeocodeResponse:
       type: object
       properties:
@@ -637,6 +1269,80 @@ components:
       - name
       - place
       - token
+    InvitePreview:
+      type: object
+      properties:
+        planId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        ownerName:
+          type: string
+        startDate:
+          type: string
+          format: date
+          nullable: true
+        endDate:
+          type: string
+          format: date
+          nullable: true
+        itemCount:
+          type: integer
+        memberCount:
+          type: integer
+        coverUrl:
+          type: string
+          nullable: true
+        isMember:
+          type: boolean
+        isFull:
+          type: boolean
+      required:
+      - coverUrl
+      - endDate
+      - isFull
+      - isMember
+      - itemCount
+      - memberCount
+      - ownerName
+      - planId
+      - startDate
+      - title
+    ItemOrderRequest:
+      type: object
+      properties:
+        placeIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 400
+      required:
+      - placeIds
+    ItemUpdateRequest:
+      type: object
+      properties:
+        day:
+          type: integer
+          minimum: 1
+          nullable: true
+        note:
+          type: string
+          maxLength: 500
+        visited:
+          type: boolean
+    Member:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+      required:
+      - displayName
+      - id
     Mood:
       enum:
       - healing
@@ -646,6 +1352,40 @@ components:
       - nature
       - romantic
       type: string
+    NewItemRequest:
+      type: object
+      properties:
+        placeId:
+          type: string
+          format: uuid
+        sourceVideoId:
+          type: string
+          format: uuid
+          nullable: true
+        sourceStartSec:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+      required:
+      - placeId
+    NewItemsRequest:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewItemRequest'
+      required:
+      - items
+    OwnerRequest:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+      required:
+      - userId
     PaginatedArticleList:
       type: object
       properties:
@@ -671,6 +1411,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Bookmark'
+      required:
+      - next
+      - results
+    PaginatedPlanSummaryList:
+      type: object
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanSummary'
       required:
       - next
       - results
@@ -929,6 +1683,230 @@ components:
       - lng
       - localName
       - name
+    Plan:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        startDate:
+          type: string
+          format: date
+          nullable: true
+        endDate:
+          type: string
+          format: date
+          nullable: true
+        dayCount:
+          type: integer
+        ownerId:
+          type: string
+          format: uuid
+        memberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        inviteCode:
+          type: string
+        inviteActive:
+          type: boolean
+          default: true
+        revision:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/Member'
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanItem'
+        videos:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlanVideo'
+      required:
+      - createdAt
+      - dayCount
+      - endDate
+      - id
+      - inviteActive
+      - inviteCode
+      - items
+      - memberIds
+      - members
+      - ownerId
+      - revision
+      - startDate
+      - title
+      - updatedAt
+      - videos
+    PlanCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 40
+        startDate:
+          type: string
+          format: date
+          nullable: true
+        endDate:
+          type: string
+          format: date
+          nullable: true
+        inviteCode:
+          type: string
+          minLength: 1
+          pattern: ^[ABCDEFGHJKMNPQRSTUVWXYZ23456789]{10}$
+      required:
+      - title
+    PlanItem:
+      type: object
+      properties:
+        placeId:
+          type: string
+          format: uuid
+        place:
+          $ref: '#/components/schemas/PlaceSummary'
+        sourceVideoId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        sourceStartSec:
+          type: integer
+          nullable: true
+          readOnly: true
+        addedBy:
+          type: string
+          format: uuid
+          nullable: true
+        order:
+          type: integer
+        day:
+          type: integer
+          nullable: true
+        note:
+          type: string
+        visited:
+          type: boolean
+      required:
+      - addedBy
+      - day
+      - note
+      - order
+      - place
+      - placeId
+      - sourceStartSec
+      - sourceVideoId
+      - visited
+    PlanSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        startDate:
+          type: string
+          format: date
+          nullable: true
+        endDate:
+          type: string
+          format: date
+          nullable: true
+        dayCount:
+          type: integer
+        ownerId:
+          type: string
+          format: uuid
+        memberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        inviteCode:
+          type: string
+        inviteActive:
+          type: boolean
+          default: true
+        revision:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/Member'
+        itemCount:
+          type: integer
+      required:
+      - createdAt
+      - dayCount
+      - endDate
+      - id
+      - inviteActive
+      - inviteCode
+      - itemCount
+      - memberIds
+      - members
+      - ownerId
+      - revision
+      - startDate
+      - title
+      - updatedAt
+    PlanUpdateRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 40
+        startDate:
+          type: string
+          format: date
+          nullable: true
+        endDate:
+          type: string
+          format: date
+          nullable: true
+        dayCount:
+          type: integer
+          maximum: 366
+          minimum: 0
+    PlanVideo:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        thumbnailUrl:
+          type: string
+      required:
+      - id
+      - thumbnailUrl
+      - title
     PopularSpot:
       type: object
       properties:
@@ -1063,6 +2041,44 @@ components:
       - popularityRank
       - videoCount
       - videos
+    Session:
+      type: object
+      properties:
+        token:
+          type: string
+          readOnly: true
+        user:
+          allOf:
+          - $ref: '#/components/schemas/User'
+          readOnly: true
+      required:
+      - token
+      - user
+    SignInCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    SignInRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+      required:
+      - code
+      - email
     SlotResult:
       type: object
       properties:
@@ -1123,6 +2139,38 @@ components:
       - n3_4
       - n5plus
       type: string
+    User:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+        displayName:
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - displayName
+      - email
+      - id
+    UserUpdateRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 2
+          maxLength: 20
+      required:
+      - displayName
     Video:
       type: object
       properties:

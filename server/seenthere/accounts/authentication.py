@@ -1,5 +1,8 @@
+from typing import cast
+
 from rest_framework.authentication import TokenAuthentication
 from rest_framework.exceptions import AuthenticationFailed
+from rest_framework.request import Request
 
 from seenthere.accounts.models import SessionToken, User
 from seenthere.accounts.tokens import find_session
@@ -13,3 +16,8 @@ class BearerAuthentication(TokenAuthentication):
         if session is None:
             raise AuthenticationFailed("The bearer token is invalid or revoked.")
         return session.user, session
+
+
+def get_request_user(request: Request) -> User:
+    """Return the user of a request that has passed `IsAuthenticated`."""
+    return cast(User, request.user)

@@ -8,6 +8,9 @@ from seenthere.core.models import UUIDModel
 
 MIN_DISPLAY_NAME_LENGTH = 2
 MAX_DISPLAY_NAME_LENGTH = 20
+CODE_LENGTH = 6
+CODE_LIFETIME_MINUTES = 10
+MAX_CODE_FAILURES = 5
 
 
 class UserManager(BaseUserManager["User"]):
@@ -55,6 +58,10 @@ class SignInCode(models.Model):
 
     def __str__(self) -> str:
         return f"Sign-in code for {self.email}"
+
+    @property
+    def is_locked(self) -> bool:
+        return self.failure_count >= MAX_CODE_FAILURES
 
 
 class SessionToken(UUIDModel):

@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from seenthere.accounts import views
+
+urlpatterns = [
+    path("auth/request-code", views.RequestCodeView.as_view()),
+    path("auth/verify", views.VerifyCodeView.as_view()),
+    path("auth/sign-out", views.SignOutView.as_view()),
+    path("me", views.CurrentUserView.as_view()),
+]

@@ -3,9 +3,11 @@
 from django.urls import include, path
 
 from config.urls import handler400, handler404, handler500
+from devserver.geocoder import search_photon
 
 __all__ = ["handler400", "handler404", "handler500", "urlpatterns"]
 
 urlpatterns = [
+    path("dev/geocoder/api", search_photon),
     path("", include("config.urls")),
 ]

@@ -1,4 +1,3 @@
-from typing import cast
 from uuid import UUID
 
 from django.db.models import QuerySet
@@ -8,7 +7,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from seenthere.accounts.models import User
+from seenthere.accounts.authentication import get_request_user
 from seenthere.bookmarks import services
 from seenthere.bookmarks.models import Bookmark, BookmarkTargetType
 from seenthere.bookmarks.selectors import get_bookmarks
@@ -22,7 +21,7 @@ class BookmarkListView(generics.ListAPIView[Bookmark]):
     filter_backends = []
 
     def get_queryset(self) -> QuerySet[Bookmark]:
-        return get_bookmarks(cast(User, self.request.user))
+        return get_bookmarks(get_request_user(self.request))
 
 
 @extend_schema(
@@ -32,7 +31,7 @@ class BookmarkView(APIView):
     @extend_schema(request=None, responses=BookmarkSerializer)
     def put(self, request: Request, **path_parameters: str | UUID) -> Response:
         """Bookmark a video or an article. Repeating the request changes nothing."""
-        user = cast(User, request.user)
+        user = get_request_user(request)
         target = BookmarkTargetSerializer(data=path_parameters)
         target.is_valid(raise_exception=True)
         bookmark = services.add_bookmark(user=user, **target.validated_data)
@@ -44,5 +43,5 @@ class BookmarkView(APIView):
         """Remove a bookmark. Removing a missing bookmark succeeds."""
         target = BookmarkTargetSerializer(data=path_parameters)
         target.is_valid(raise_exception=True)
-        services.remove_bookmark(user=cast(User, request.user), **target.validated_data)
+        services.remove_bookmark(user=get_request_user(request), **target.validated_data)
         return Response(status=status.HTTP_204_NO_CONTENT)

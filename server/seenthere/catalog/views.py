@@ -1,9 +1,11 @@
+from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema
 from rest_framework import generics
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from seenthere.accounts.authentication import get_request_user
 from seenthere.catalog import selectors, serializers
 from seenthere.catalog.filters import PopularSpotFilterSet, VideoFilterSet
 from seenthere.catalog.models import Place, Region, Video
@@ -73,8 +75,10 @@ class PopularSpotListView(generics.ListAPIView[Place]):
 class PlaceDetailView(generics.RetrieveAPIView[Place]):
     """Get a place with the videos that show it."""
 
-    queryset = Place.objects.select_related("region")
     serializer_class = serializers.PlaceDetailSerializer
+
+    def get_queryset(self) -> QuerySet[Place]:
+        return Place.objects.visible_to(get_request_user(self.request)).select_related("region")
 
 
 class SuggestionsView(APIView):

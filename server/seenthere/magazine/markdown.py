@@ -3,7 +3,7 @@ from django.utils.safestring import SafeString, mark_safe
 from markdown_it import MarkdownIt
 
 # The "js-default" preset escapes raw HTML, and adds tables and strikethrough to CommonMark.
-PARSER = MarkdownIt("js-default", {"typographer": True})
+PARSER = MarkdownIt("js-default")
 URL_SCHEMES = {"http", "https", "mailto", "tel"}
 
 

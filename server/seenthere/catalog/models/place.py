@@ -1,11 +1,11 @@
 from typing import Self
 
-from django.conf import settings
 from django.contrib.postgres.indexes import GinIndex
 from django.core.validators import MaxValueValidator
 from django.db import models
-from django.db.models import F, Q
+from django.db.models import Exists, F, OuterRef, Q
 
+from seenthere.accounts.models import User
 from seenthere.catalog.choices import Category, PlaceSource
 from seenthere.catalog.geometry import LATITUDE_VALIDATORS, LONGITUDE_VALIDATORS
 from seenthere.catalog.models.region import Region
@@ -24,6 +24,11 @@ class PlaceQuerySet(models.QuerySet["Place"]):
     def in_catalog(self) -> Self:
         """Exclude travellers' own places."""
         return self.filter(IN_CATALOG)
+
+    def visible_to(self, user: User) -> Self:
+        """Exclude other travellers' pins, unless one is in a plan that `user` is a member of."""
+        shared_plans = user.memberships.filter(plan__items__place=OuterRef("pk"))
+        return self.filter(~Q(source=PlaceSource.PIN) | Q(created_by=user) | Exists(shared_plans))
 
     def order_by_popularity(self) -> Self:
         return self.order_by(*POPULARITY_ORDER)
@@ -47,7 +52,7 @@ class Place(UUIDModel):
         max_length=10, choices=PlaceSource, default=PlaceSource.EDITOR, editable=False
     )
     created_by = models.ForeignKey(
-        settings.AUTH_USER_MODEL,
+        User,
         models.SET_NULL,
         null=True,
         editable=False,

@@ -1,0 +1,6 @@
+{% extends "core/page.html" %}
+{% load static %}
+
+{% block head %}
+  <link rel="stylesheet" href="{% static 'magazine/article.css' %}">
+{% endblock %}

@@ -24,6 +24,7 @@ export const fontFamilies = {
 const serif = { fontFamily: fontFamilies.serif, fontVariant: ['lining-nums'] } satisfies TextStyle;
 
 export const textStyles = {
+  hero: { ...serif, fontSize: 52, lineHeight: 58 },
   display: { ...serif, fontSize: 38, lineHeight: 42 },
   title: { ...serif, fontSize: 26, lineHeight: 30 },
   cardTitle: { ...serif, fontSize: 21, lineHeight: 24 },

@@ -1,40 +1,14 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View, type ViewStyle } from 'react-native';
-
-import { scenes, type SceneName } from '@/shared/theme/scenes';
-import { floatingShadow } from '@/shared/theme/tokens';
 
 import { Button } from './Button';
 import type { IconName } from './Icon';
-import { Picture } from './Picture';
+import { SceneFan, type SceneFanProps } from './SceneFan';
 import { StateMessage } from './StateMessage';
 
-const MAX_FRAME_HEIGHT = 172;
-const FRAME_TO_WINDOW_RATIO = 0.2;
-
-interface FramedSceneProps {
-  name: SceneName;
-  height: number;
-  style: ViewStyle;
-}
-
-function FramedScene({ name, height, style }: FramedSceneProps): ReactNode {
-  return (
-    <View
-      className="rounded-thumbnail bg-white p-1.5 pb-4"
-      style={{ ...floatingShadow, height, width: height * 0.75, ...style }}
-    >
-      <Picture source={scenes[name]} className="flex-1 rounded-lg" />
-    </View>
-  );
-}
-
-interface EmptyStateProps {
+interface EmptyStateProps extends Partial<SceneFanProps> {
   title: string;
   message: string;
   action?: { label: string; icon?: IconName; onPress: () => void };
-  /** The left, centre and right illustrations. */
-  sceneNames?: [SceneName, SceneName, SceneName];
 }
 
 export function EmptyState({
@@ -43,30 +17,12 @@ export function EmptyState({
   action,
   sceneNames = ['bridgeDusk', 'lighthouseBeach', 'teaTerraces'],
 }: EmptyStateProps): ReactNode {
-  const height = Math.min(MAX_FRAME_HEIGHT, useWindowDimensions().height * FRAME_TO_WINDOW_RATIO);
-  const sideHeight = height * 0.92;
-  const [leftScene, centerScene, rightScene] = sceneNames;
-  const illustration = (
-    <View aria-hidden className="flex-row pb-4">
-      <FramedScene
-        name={leftScene}
-        height={sideHeight}
-        style={{ marginTop: 24, transform: [{ rotate: '-11deg' }] }}
-      />
-      <FramedScene
-        name={centerScene}
-        height={height}
-        style={{ zIndex: 1, marginHorizontal: -height * 0.28 }}
-      />
-      <FramedScene
-        name={rightScene}
-        height={sideHeight}
-        style={{ marginTop: 24, transform: [{ rotate: '10deg' }] }}
-      />
-    </View>
-  );
   return (
-    <StateMessage illustration={illustration} title={title} message={message}>
+    <StateMessage
+      illustration={<SceneFan sceneNames={sceneNames} />}
+      title={title}
+      message={message}
+    >
       {action && <Button {...action} className="min-w-[150px]" />}
     </StateMessage>
   );

@@ -1,4 +1,4 @@
-import { Image, type ImageContentPosition } from 'expo-image';
+import { Image, type ImageContentFit, type ImageContentPosition } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -16,6 +16,7 @@ interface PictureProps {
   /** `scrim` darkens the lower part for white text; `fade` blends it into the page. */
   overlay?: 'scrim' | 'fade';
   placeholderIcon?: IconName;
+  contentFit?: ImageContentFit;
   contentPosition?: ImageContentPosition;
   className?: string;
   style?: StyleProp<ViewStyle>;
@@ -28,6 +29,7 @@ export function Picture({
   altText = '',
   overlay,
   placeholderIcon = 'image-outline',
+  contentFit,
   contentPosition,
   className = '',
   style,
@@ -45,6 +47,7 @@ export function Picture({
           recyclingKey={String(source)}
           accessible={altText !== ''}
           accessibilityLabel={altText}
+          contentFit={contentFit}
           contentPosition={contentPosition}
           style={StyleSheet.absoluteFill}
         />

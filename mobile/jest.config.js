@@ -36,7 +36,14 @@ function createProject(platform) {
       '^@assets/(.*)$': '<rootDir>/assets/$1',
       '^@test/(.*)$': '<rootDir>/test/$1',
     },
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: {
+      // The preset's own entry, plus the React Compiler, with which the app is built.
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+      '\\.mjs$': 'babel-jest',
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!.*node_modules/)(?!${untranspiledPackages.join('|')})`,
     ],

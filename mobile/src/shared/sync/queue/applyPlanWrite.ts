@@ -55,7 +55,7 @@ function addItems(plan: Plan, newItems: NewPlanItem[], addedBy: string): Plan {
 }
 
 function removeItem(plan: Plan, placeId: string): Plan {
-  const items = plan.items.filter((item) => item.placeId !== placeId);
+  const items = renumberItems(plan.items.filter((item) => item.placeId !== placeId));
   const videos = plan.videos.filter(({ id }) => items.some((item) => item.sourceVideoId === id));
   return { ...plan, items, videos };
 }

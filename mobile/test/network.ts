@@ -1,0 +1,81 @@
+import { createErrorResponse, type ServerErrorCode } from '../../dev/fakes/errors';
+import { createFakeFetch } from '../../dev/fakes/handlers';
+import type { FakeServer } from '../../dev/fakes/server';
+
+/** A string matches the start of "METHOD /path?query". */
+type RequestPattern = string | RegExp;
+
+/** `forward` passes the request on to the server. */
+type Interceptor = (forward: () => Promise<Response>) => Response | Promise<Response>;
+
+function matchesPattern(requestLine: string, pattern: RequestPattern): boolean {
+  return typeof pattern === 'string' ? requestLine.startsWith(pattern) : pattern.test(requestLine);
+}
+
+function throwNetworkError(): never {
+  throw new TypeError('Network request failed');
+}
+
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
+}
+
+/** The link between the app and the fake server. Each fault returns the function that ends it. */
+export class TestNetwork {
+  /** Every request that the app attempted, as "METHOD /path?query". */
+  readonly requests: string[] = [];
+  isConnected = true;
+  private readonly serverFetch;
+  private rules: { pattern: RequestPattern; interceptor: Interceptor }[] = [];
+
+  constructor(server: FakeServer) {
+    this.serverFetch = createFakeFetch(server);
+  }
+
+  readonly fetch = async (request: Request): Promise<Response> => {
+    const { pathname, search } = new URL(request.url);
+    const requestLine = `${request.method} ${pathname}${search}`;
+    this.requests.push(requestLine);
+    if (!this.isConnected) throwNetworkError();
+
+    const forward = () => this.serverFetch(request);
+    const rule = this.rules.find(({ pattern }) => matchesPattern(requestLine, pattern));
+    if (!rule) return forward();
+    return Promise.race([rule.interceptor(forward), rejectOnAbort(request.signal)]);
+  };
+
+  getRequests(pattern: RequestPattern): string[] {
+    return this.requests.filter((requestLine) => matchesPattern(requestLine, pattern));
+  }
+
+  interceptRequests(pattern: RequestPattern, interceptor: Interceptor): () => void {
+    const rule = { pattern, interceptor };
+    this.rules.unshift(rule);
+    return () => {
+      this.rules = this.rules.filter((other) => other !== rule);
+    };
+  }
+
+  /** Answers with the API error `code`, or without one fails as an unreachable server does. */
+  failRequests(pattern: RequestPattern, code?: ServerErrorCode, init?: ResponseInit): () => void {
+    return this.interceptRequests(pattern, () =>
+      code ? createErrorResponse(code, init) : throwNetworkError(),
+    );
+  }
+
+  /** Lets the server handle the requests, and loses its replies. */
+  dropReplies(pattern: RequestPattern): () => void {
+    return this.interceptRequests(pattern, (forward) => forward().then(throwNetworkError));
+  }
+
+  /** Holds the requests back until the fault ends. */
+  stallRequests(pattern: RequestPattern): () => void {
+    let release = () => {};
+    const released = new Promise<void>((resolve) => (release = resolve));
+    const removeRule = this.interceptRequests(pattern, (forward) => released.then(forward));
+    return () => {
+      removeRule();
+      release();
+    };
+  }
+}

@@ -1,0 +1,36 @@
+import './mocks/libraries';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+import { toast } from 'sonner-native';
+
+import { resetEnvironment } from './environment';
+import { resetNativeModules } from './mocks/nativeModules';
+
+setUpTests();
+configure({ asyncUtilTimeout: 10_000 });
+
+// The five-minute timers that evict unused queries would otherwise keep Jest from exiting.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delay) =>
+    (setTimeout(callback, delay) as unknown as NodeJS.Timeout).unref(),
+  clearTimeout: (timerId) => clearTimeout(timerId),
+  setInterval: (callback, delay) =>
+    (setInterval(callback, delay) as unknown as NodeJS.Timeout).unref(),
+  clearInterval: (timerId) => clearInterval(timerId),
+});
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  resetEnvironment();
+  resetNativeModules();
+  focusManager.setFocused(true);
+  await AsyncStorage.clear();
+});
+
+afterEach(async () => {
+  await act(() => void toast.dismiss());
+  jest.useRealTimers();
+});

@@ -4,7 +4,7 @@ import 'tsx/cjs';
 import path from 'node:path';
 
 import type { ExpoConfig } from 'expo/config';
-import { withDangerousMod } from 'expo/config-plugins';
+import { withAndroidManifest } from 'expo/config-plugins';
 
 import { version } from './package.json';
 import { APP_ID } from './src/platform/appId';
@@ -60,11 +60,6 @@ const plugins: ExpoConfig['plugins'] = [
   ],
 ];
 
-const nativeVariables = {
-  android: ['GOOGLE_MAPS_ANDROID_API_KEY', 'GOOGLE_SERVICES_JSON'],
-  ios: ['GOOGLE_SERVICES_PLIST'],
-};
-
 function getRequiredVariable(name: string): string {
   const { [name]: value } = process.env;
   if (!value) throw new Error(`${name} is not set. See docs/phone-builds.md.`);
@@ -83,25 +78,18 @@ function getApiHostname(): string {
   return url.hostname;
 }
 
-/** Requires `nativeVariables` when `expo prebuild` generates the project that needs them. */
-function withRequiredVariables(config: ExpoConfig): ExpoConfig {
-  return (['android', 'ios'] as const).reduce(
-    (result, platform) =>
-      withDangerousMod(result, [
-        platform,
-        (modConfig) => {
-          nativeVariables[platform].forEach(getRequiredVariable);
-          return modConfig;
-        },
-      ]),
-    config,
-  );
+/** Stops `expo prebuild`, because without the key the app would build and crash on its first map. */
+function withRequiredMapKey(config: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(config, (manifestConfig) => {
+    getRequiredVariable('GOOGLE_MAPS_ANDROID_API_KEY');
+    return manifestConfig;
+  });
 }
 
 export default function createConfig(): ExpoConfig {
   const hostname = getApiHostname();
   const buildNumber = process.env.BUILD_NUMBER ?? '1';
-  return withRequiredVariables({
+  return withRequiredMapKey({
     ...baseConfig,
     plugins,
     ios: {

@@ -4,6 +4,14 @@ import type { ReactNode } from 'react';
 import { ProfileSetupScreen } from '@/features/auth/ProfileSetupScreen';
 import { SignInScreen } from '@/features/auth/SignInScreen';
 import { VerifyCodeScreen } from '@/features/auth/VerifyCodeScreen';
+import { PopularSpotsScreen } from '@/features/places/popular/PopularSpotsScreen';
+import { AddPlaceScreen } from '@/features/plans/addPlace/AddPlaceScreen';
+import { DropPinScreen } from '@/features/plans/addPlace/DropPinScreen';
+import { CreatePlanScreen } from '@/features/plans/form/CreatePlanScreen';
+import { EditPlanScreen } from '@/features/plans/form/EditPlanScreen';
+import { JoinPlanScreen } from '@/features/plans/invite/JoinPlanScreen';
+import { ProfileScreen } from '@/features/profile/ProfileScreen';
+import { VideoScreen } from '@/features/videos/detail/VideoScreen';
 import { useSession } from '@/shared/session/useSession';
 
 import type { RootParams } from './routes';
@@ -33,6 +41,14 @@ export function RootNavigator(): ReactNode {
       {user !== null && user.displayName !== '' && (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Video" component={VideoScreen} />
+          <Stack.Screen name="PopularSpots" component={PopularSpotsScreen} />
+          <Stack.Screen name="CreatePlan" component={CreatePlanScreen} />
+          <Stack.Screen name="EditPlan" component={EditPlanScreen} />
+          <Stack.Screen name="AddPlace" component={AddPlaceScreen} />
+          <Stack.Screen name="DropPin" component={DropPinScreen} />
+          <Stack.Screen name="JoinPlan" component={JoinPlanScreen} />
+          <Stack.Screen name="Profile" component={ProfileScreen} />
         </>
       )}
     </Stack.Navigator>

@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { NewPlanItem } from '@/shared/api/types';
+import type { NewPlanItem, PlaceSummary } from '@/shared/api/types';
 
 export type TabParams = {
   Home: undefined;
@@ -19,7 +19,7 @@ export type RootParams = {
   Profile: undefined;
   Video: { videoId: string; startSec?: number };
   RegionBriefing: { regionId: string };
-  PopularSpots: { regionId?: string } | undefined;
+  PopularSpots: { bbox: number[] } | undefined;
   Magazine: undefined;
   Article: { articleId: string };
   CardNews: { articleId: string };
@@ -32,6 +32,7 @@ export type RootParams = {
   DropPin: { planId: string; day?: number; name?: string };
   JoinPlan: { code: string };
   DayGuide: { planId: string; day?: number };
+  DriverCard: { place: PlaceSummary };
 };
 
 export type RootScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<

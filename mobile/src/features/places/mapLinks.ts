@@ -33,6 +33,11 @@ export function getMapsApps(point: LatLng): MapsApp[] {
   return isInKorea(point) ? [...globalMapsApps, ...koreanMapsApps] : globalMapsApps;
 }
 
+/** Returns a link that opens on any device, for sharing. */
+export function getWebMapUrl({ lat, lng }: LatLng): string {
+  return `https://www.google.com/maps/search/?api=1&query=${lat.toFixed(6)},${lng.toFixed(6)}`;
+}
+
 export function getMapsUrl(app: MapsApp, place: PlaceSummary): string {
   // Without `toFixed`, a value near zero would be written with an exponent.
   const lat = place.lat.toFixed(6);
@@ -45,7 +50,7 @@ export function getMapsUrl(app: MapsApp, place: PlaceSummary): string {
       // Google's web URL takes coordinates or a name. Android's takes both, the name in parentheses.
       return Platform.OS === 'android'
         ? `geo:0,0?q=${lat},${lng}(${encodeURIComponent(place.name.replace(/[()]/g, ''))})`
-        : `https://www.google.com/maps/search/?api=1&query=${lat},${lng}`;
+        : getWebMapUrl(place);
     case 'naver':
       return `nmap://place?lat=${lat}&lng=${lng}&name=${encodeURIComponent(localName)}&appname=${APP_ID}`;
     case 'kakao':

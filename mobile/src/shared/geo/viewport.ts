@@ -54,3 +54,8 @@ export function containsPoint(bounds: Bounds, { lat, lng }: LatLng): boolean {
   const isInLongitude = getEastwardOffset(west, lng) <= getLongitudeSpan(bounds);
   return isInLongitude && lat >= south && lat <= north;
 }
+
+/** Returns the corners of an area about 15 km across, centred on `point`. */
+export function getSurroundingCorners(point: LatLng): LatLng[] {
+  return getBoundsCorners(createBounds(point, { lat: 0.14, lng: 0.14 }));
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { PlacesMap } from '@/features/places/PlacesMap';
+import type { MapPin } from '@/platform/map/types';
+import { categoryColors, floatingShadow } from '@/shared/theme/tokens';
+
+import { getFirstAppearances, type TimelineEntry } from './timeline';
+
+const ROW_MARGIN = 10;
+/** The height of a row with a note. It is constant, so that the map stays still between rows. */
+const RESERVED_ROW_HEIGHT = 80;
+
+interface TimelineMapProps {
+  timeline: TimelineEntry[];
+  selectedEntry: TimelineEntry;
+  onSelect: (entry: TimelineEntry) => void;
+  /** The row of `selectedEntry`. */
+  children: ReactNode;
+}
+
+export function TimelineMap({
+  timeline,
+  selectedEntry,
+  onSelect,
+  children,
+}: TimelineMapProps): ReactNode {
+  const bottom = useSafeAreaInsets().bottom + ROW_MARGIN;
+  const places = timeline.map(({ place }) => place);
+  const pins = getFirstAppearances(timeline).map(({ place, pinNumber }): MapPin => ({
+    id: place.id,
+    lat: place.lat,
+    lng: place.lng,
+    label: `Pin ${pinNumber}: ${place.name}`,
+    text: String(pinNumber),
+    color: categoryColors[place.category],
+    isSelected: place.id === selectedEntry.place.id,
+  }));
+
+  /** Repeated presses on one pin step through the appearances of its place. */
+  function handlePinPress(placeId: string): void {
+    const appearances = timeline.filter(({ place }) => place.id === placeId);
+    const entry = appearances[(appearances.indexOf(selectedEntry) + 1) % appearances.length];
+    if (entry) onSelect(entry);
+  }
+
+  return (
+    <View className="flex-1">
+      <PlacesMap
+        label="Map of this video’s places"
+        pins={pins}
+        fittedPoints={places}
+        route={places}
+        insets={{ top: 0, bottom: bottom + RESERVED_ROW_HEIGHT }}
+        onPinPress={handlePinPress}
+      />
+      <View className="absolute inset-x-2.5 rounded-row" style={{ ...floatingShadow, bottom }}>
+        {children}
+      </View>
+    </View>
+  );
+}

@@ -1,6 +1,7 @@
 """Production settings. docs/deployment.md describes each environment variable."""
 
 import logging
+from importlib.resources import files
 from pathlib import Path
 from typing import Any
 from urllib.parse import urlsplit
@@ -134,6 +135,10 @@ CACHES: dict[str, dict[str, Any]] = {
 
 STATIC_URL = "/static/"
 STATIC_ROOT: Path | None = Path(env.str("STATIC_ROOT", str(BASE_DIR / "staticfiles")))
+STATICFILES_DIRS = [
+    ("fonts", str(files(package) / "files"))
+    for package in ("fontpkg_cormorant_garamond", "fontpkg_jetbrains_mono", "fontpkg_jost")
+]
 MEDIA_URL = "/media/"
 MEDIA_ROOT = Path(env.str("MEDIA_ROOT", str(BASE_DIR / "media")))
 STORAGES: dict[str, dict[str, Any]] = {
@@ -200,6 +205,8 @@ RATE_LIMITS = {
     "request_code_per_email": "10/hour",
     "verify_code": "100/hour",
     "invite_lookup": "60/hour",
+    # Higher, because a chat service fetches all its link previews from a few addresses.
+    "invite_page": "600/hour",
     "console_login": "20/hour",
 }
 

@@ -1,6 +1,8 @@
 from django.contrib import admin
 from django.urls import include, path
 
+from seenthere.accounts.console_login import log_in_to_console
+
 urlpatterns = [
     path("", include("seenthere.accounts.urls")),
     path("", include("seenthere.plans.urls")),
@@ -10,6 +12,7 @@ urlpatterns = [
     path("", include("seenthere.slot.urls")),
     path("", include("seenthere.geocoding.urls")),
     path("", include("seenthere.core.urls")),
+    path("admin/login/", log_in_to_console),
     path("admin/", admin.site.urls),
 ]
 

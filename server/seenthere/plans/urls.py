@@ -1,6 +1,6 @@
 from django.urls import path
 
-from seenthere.plans.views import items, members, plans
+from seenthere.plans.views import app_links, invite_page, items, members, plans
 
 urlpatterns = [
     path("plans", plans.PlanListView.as_view()),
@@ -14,4 +14,7 @@ urlpatterns = [
     path("plans/<uuid:pk>/invite/reset", members.InviteResetView.as_view()),
     path("invites/<str:code>", members.InviteView.as_view()),
     path("invites/<str:code>/join", members.JoinView.as_view()),
+    path("join/<str:code>", invite_page.show_invite_page),
+    path(".well-known/apple-app-site-association", app_links.get_apple_association),
+    path(".well-known/assetlinks.json", app_links.get_android_association),
 ]

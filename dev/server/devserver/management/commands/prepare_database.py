@@ -3,7 +3,7 @@ from typing import Any
 import psycopg
 from django.contrib.auth.models import Group
 from django.core.management import call_command
-from django.core.management.base import BaseCommand, CommandError
+from django.core.management.base import BaseCommand, CommandError, CommandParser
 from django.db import connection, transaction
 from psycopg import sql
 
@@ -18,8 +18,11 @@ EDITOR_PASSWORD = "seenthere"
 class Command(BaseCommand):
     help = "Create and migrate the database. Load the demo catalog and test logins if it is empty."
 
-    def handle(self, **_options: Any) -> None:
-        create_database_if_missing()
+    def add_arguments(self, parser: CommandParser) -> None:
+        parser.add_argument("--reset", action="store_true", help="Drop the database first.")
+
+    def handle(self, *, reset: bool, **_options: Any) -> None:
+        create_database(drop_existing=reset)
         call_command("migrate", verbosity=0)
         if not User.objects.exists() and not Region.objects.exists():
             with transaction.atomic():
@@ -27,11 +30,14 @@ class Command(BaseCommand):
                 create_test_logins()
 
 
-def create_database_if_missing() -> None:
+def create_database(*, drop_existing: bool) -> None:
     parameters = connection.get_connection_params()
     name = parameters.pop("dbname")
     try:
         with psycopg.connect(**parameters, dbname="postgres", autocommit=True) as server:
+            if drop_existing:
+                statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
+                server.execute(statement.format(sql.Identifier(name)))
             if not server.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).rowcount:
                 server.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
     except psycopg.Error as error:

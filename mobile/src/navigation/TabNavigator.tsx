@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
 import { HomeScreen } from '@/features/home/HomeScreen';
+import { SearchScreen } from '@/features/search/SearchScreen';
+import { PlansScreen } from '@/features/plans/list/PlansScreen';
 
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
@@ -12,6 +14,8 @@ export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Search" component={SearchScreen} />
+      <Tab.Screen name="Plans" component={PlansScreen} />
     </Tab.Navigator>
   );
 }

@@ -31,6 +31,7 @@ export const serverEnvironment = {
   EMAIL_URL: `smtp://127.0.0.1:${ports.smtp}`,
   PUBLIC_URL: API_URL,
   GEOCODER_URL: `${API_URL}/dev/geocoder`,
+  OEMBED_URL: `${API_URL}/dev/oembed`,
   MEDIA_ROOT: path.join(OUTPUT_DIRECTORY, 'media'),
 };
 

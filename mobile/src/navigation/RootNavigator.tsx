@@ -4,9 +4,13 @@ import type { ReactNode } from 'react';
 import { ProfileSetupScreen } from '@/features/auth/ProfileSetupScreen';
 import { SignInScreen } from '@/features/auth/SignInScreen';
 import { VerifyCodeScreen } from '@/features/auth/VerifyCodeScreen';
+import { DayGuideScreen } from '@/features/itinerary/dayGuide/DayGuideScreen';
+import { DriverCardScreen } from '@/features/itinerary/DriverCardScreen';
 import { PopularSpotsScreen } from '@/features/places/popular/PopularSpotsScreen';
 import { AddPlaceScreen } from '@/features/plans/addPlace/AddPlaceScreen';
 import { DropPinScreen } from '@/features/plans/addPlace/DropPinScreen';
+import { PlanMapScreen } from '@/features/plans/detail/map/PlanMapScreen';
+import { PlanScreen } from '@/features/plans/detail/PlanScreen';
 import { CreatePlanScreen } from '@/features/plans/form/CreatePlanScreen';
 import { EditPlanScreen } from '@/features/plans/form/EditPlanScreen';
 import { JoinPlanScreen } from '@/features/plans/invite/JoinPlanScreen';
@@ -43,6 +47,10 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Video" component={VideoScreen} />
           <Stack.Screen name="PopularSpots" component={PopularSpotsScreen} />
+          <Stack.Screen name="Plan" component={PlanScreen} />
+          <Stack.Screen name="PlanMap" component={PlanMapScreen} />
+          <Stack.Screen name="DayGuide" component={DayGuideScreen} />
+          <Stack.Screen name="DriverCard" component={DriverCardScreen} />
           <Stack.Screen name="CreatePlan" component={CreatePlanScreen} />
           <Stack.Screen name="EditPlan" component={EditPlanScreen} />
           <Stack.Screen name="AddPlace" component={AddPlaceScreen} />

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 
 import { DayPickerSheet } from '@/features/itinerary/DayPickerSheet';
 import { hasDateRange } from '@/features/itinerary/days';
-import { MAX_DAY_COUNT } from '@/features/plans/limits';
+import { MAX_PLAN_DAYS } from '@/shared/api/limits';
 import type { Plan } from '@/shared/api/types';
 import { categoryLabels } from '@/shared/format/labels';
 import { joinDetails } from '@/shared/format/text';
@@ -52,13 +52,13 @@ export function ItemSheet({ plan, placeId, onClose }: ItemSheetProps): ReactNode
         onSelect={(day) => actions.assignDay(item, day)}
         onClose={stopEditing}
       >
-        {!hasDateRange(plan) && plan.dayCount < MAX_DAY_COUNT && (
+        {!hasDateRange(plan) && plan.dayCount < MAX_PLAN_DAYS && (
           <Button
             label="Move to a new day"
             icon="add"
             variant="secondary"
             onPress={() => {
-              actions.assignNewDay(item);
+              actions.assignDay(item, plan.dayCount + 1);
               stopEditing();
             }}
             className="mt-2"

@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
 
+import { MAX_NOTE_LENGTH } from '@/shared/api/limits';
 import { Button } from '@/shared/ui/Button';
 import { Sheet } from '@/shared/ui/Sheet';
 import { Text } from '@/shared/ui/Text';
 import { TextField } from '@/shared/ui/TextField';
-
-const MAX_NOTE_LENGTH = 500;
 
 interface NoteSheetProps {
   placeName: string;

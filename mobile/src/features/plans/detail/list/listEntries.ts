@@ -3,6 +3,7 @@ import type { Plan, PlanItem } from '@/shared/api/types';
 import { getDistanceKm } from '@/shared/geo/distance';
 
 import { listDayFilters, type DayFilter } from '../dayFilter';
+import type { ItemPosition } from '../item/useItemActions';
 
 interface HeaderEntry {
   kind: 'header';
@@ -41,11 +42,7 @@ export function listEntries(plan: Plan, filter: DayFilter): ListEntry[] {
 }
 
 /** Returns the day, and the index in that day, of an item that is dragged between list indices. */
-export function getDropTarget(
-  entries: ListEntry[],
-  from: number,
-  to: number,
-): { day: Day; index: number } {
+export function getDropTarget(entries: ListEntry[], from: number, to: number): ItemPosition {
   // An item dropped above the first header lands just below it.
   const entriesAbove = entries.filter((_, index) => index !== from).slice(0, Math.max(to, 1));
   const header = entriesAbove.findLast((entry) => entry.kind === 'header')!;

@@ -1,0 +1,82 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { goOffline, goOnline, pressControl } from '@test/actions';
+import { network } from '@test/environment';
+import { places } from '@test/fixtures';
+import { getRowNames, getSavedPlan, openSeededPlan } from '@test/planDetail';
+import { waitForIdle } from '@test/renderApp';
+import { seedPlaces } from '@test/seed';
+
+const items = [places.dongmunMarket, places.hamdeokBeach, places.olleMarket];
+
+async function performRowAction(name: string, actionName: string) {
+  const row = screen.getByRole('button', { name: `${name}, added by Mina` });
+  await fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } });
+  await waitForIdle();
+}
+
+/** A row that renders again gives its button a new handler. */
+function getRowHandlers() {
+  const rows = screen.getAllByLabelText(/, added by /);
+  return new Map(
+    rows.map(({ props }) => [props.accessibilityLabel.split(',')[0], props.onAccessibilityAction]),
+  );
+}
+
+it.each([
+  ['moveUp', ['Hamdeok Beach', 'Dongmun Market', 'Olle Market']],
+  ['moveDown', ['Dongmun Market', 'Olle Market', 'Hamdeok Beach']],
+])('reorders through the screen reader action %p', async (actionName, expectedNames) => {
+  await openSeededPlan({ items });
+
+  await performRowAction('Hamdeok Beach', actionName);
+
+  expect(getRowNames()).toEqual(expectedNames);
+});
+
+it('sends nothing when the first row is moved up', async () => {
+  await openSeededPlan({ items });
+
+  await performRowAction('Dongmun Market', 'moveUp');
+
+  expect(network.getRequests('PUT')).toEqual([]);
+});
+
+it('marks only the row whose change is waiting to sync', async () => {
+  await openSeededPlan({ items });
+  await goOffline();
+
+  await pressControl('checkbox', 'Visited Hamdeok Beach');
+
+  expect(screen.getByRole('button', { name: /waiting to sync/ })).toHaveAccessibleName(
+    /^Hamdeok Beach/,
+  );
+});
+
+it('clears the pending mark once the change is sent', async () => {
+  await openSeededPlan({ items });
+  await goOffline();
+  await pressControl('checkbox', 'Visited Hamdeok Beach');
+
+  await goOnline();
+
+  expect(screen.queryByRole('button', { name: /waiting to sync/ })).toBeNull();
+});
+
+it('renders only the ticked row again, in a plan of 200 places', async () => {
+  const plan = await openSeededPlan({
+    dayCount: 1,
+    items: seedPlaces(200).map((place) => ({ place, day: 1 })),
+  });
+  const handlersBefore = getRowHandlers();
+
+  await pressControl('checkbox', 'Visited Place 3');
+
+  const handlersAfter = getRowHandlers();
+  const renderedNames = [...handlersBefore.keys()].filter(
+    (name) => handlersAfter.get(name) !== handlersBefore.get(name),
+  );
+  expect(getSavedPlan(plan).items[2]?.visited).toBe(true);
+  expect(handlersBefore.size).toBeGreaterThan(5);
+  expect(renderedNames).toEqual(['Place 3']);
+});

@@ -6,6 +6,9 @@ import { SignInScreen } from '@/features/auth/SignInScreen';
 import { VerifyCodeScreen } from '@/features/auth/VerifyCodeScreen';
 import { DayGuideScreen } from '@/features/itinerary/dayGuide/DayGuideScreen';
 import { DriverCardScreen } from '@/features/itinerary/DriverCardScreen';
+import { ArticleScreen } from '@/features/magazine/ArticleScreen';
+import { CardNewsScreen } from '@/features/magazine/CardNewsScreen';
+import { MagazineScreen } from '@/features/magazine/MagazineScreen';
 import { PopularSpotsScreen } from '@/features/places/popular/PopularSpotsScreen';
 import { AddPlaceScreen } from '@/features/plans/addPlace/AddPlaceScreen';
 import { DropPinScreen } from '@/features/plans/addPlace/DropPinScreen';
@@ -15,6 +18,8 @@ import { CreatePlanScreen } from '@/features/plans/form/CreatePlanScreen';
 import { EditPlanScreen } from '@/features/plans/form/EditPlanScreen';
 import { JoinPlanScreen } from '@/features/plans/invite/JoinPlanScreen';
 import { ProfileScreen } from '@/features/profile/ProfileScreen';
+import { RegionBriefingScreen } from '@/features/regions/RegionBriefingScreen';
+import { SlotScreen } from '@/features/slot/SlotScreen';
 import { VideoScreen } from '@/features/videos/detail/VideoScreen';
 import { useSession } from '@/shared/session/useSession';
 
@@ -47,6 +52,11 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Video" component={VideoScreen} />
           <Stack.Screen name="PopularSpots" component={PopularSpotsScreen} />
+          <Stack.Screen name="RegionBriefing" component={RegionBriefingScreen} />
+          <Stack.Screen name="Magazine" component={MagazineScreen} />
+          <Stack.Screen name="Article" component={ArticleScreen} />
+          <Stack.Screen name="CardNews" component={CardNewsScreen} />
+          <Stack.Screen name="Slot" component={SlotScreen} />
           <Stack.Screen name="Plan" component={PlanScreen} />
           <Stack.Screen name="PlanMap" component={PlanMapScreen} />
           <Stack.Screen name="DayGuide" component={DayGuideScreen} />

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import { BookmarksScreen } from '@/features/bookmarks/BookmarksScreen';
 import { HomeScreen } from '@/features/home/HomeScreen';
 import { SearchScreen } from '@/features/search/SearchScreen';
 import { PlansScreen } from '@/features/plans/list/PlansScreen';
@@ -16,6 +17,7 @@ export function TabNavigator(): ReactNode {
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Search" component={SearchScreen} />
       <Tab.Screen name="Plans" component={PlansScreen} />
+      <Tab.Screen name="Bookmarks" component={BookmarksScreen} />
     </Tab.Navigator>
   );
 }

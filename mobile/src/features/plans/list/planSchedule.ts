@@ -17,7 +17,7 @@ export function countDatedDays({ startDate, endDate }: PlanDates): number | null
 }
 
 /** Returns 1 on `startDate`, 2 on the day after, and 0 on the day before. */
-function getCurrentDay(startDate: string): number {
+export function getCurrentDay(startDate: string): number {
   return differenceInCalendarDays(new Date(), parseISO(startDate)) + 1;
 }
 

@@ -11,6 +11,7 @@ import environ
 from celery.schedules import crontab
 
 from config.logs import configure_logging
+from seenthere.console import theme as console_theme
 
 django_stubs_ext.monkeypatch()
 
@@ -27,8 +28,6 @@ GEOCODER_TIMEOUT_SECONDS = 4
 INSTALLED_APPS = [
     "seenthere.console",
     "unfold",
-    "unfold.contrib.filters",
-    "unfold.contrib.forms",
     "django.contrib.admin",
     "django.contrib.auth",
     "django.contrib.contenttypes",
@@ -170,6 +169,10 @@ CELERY_RESULT_BACKEND = REDIS_URL
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_BEAT_SCHEDULE = {
+    "check-video-availability": {
+        "task": "seenthere.catalog.tasks.check_video_availability",
+        "schedule": crontab(hour=19, minute=0),
+    },
     "delete-expired-sign-in-codes": {
         "task": "seenthere.accounts.tasks.delete_expired_sign_in_codes",
         "schedule": crontab(hour=18, minute=0),
@@ -240,7 +243,7 @@ APP_SCHEME = "seenthere"
 APPLE_TEAM_ID: str = env.str("APPLE_TEAM_ID", "")
 ANDROID_CERT_FINGERPRINTS: list[str] = env.list("ANDROID_CERT_FINGERPRINTS", default=[])
 
-UNFOLD = {"SITE_TITLE": "SeenThere", "SITE_HEADER": "SeenThere"}
+UNFOLD = console_theme.UNFOLD
 
 LOGGING = configure_logging(as_json=True)
 # The library reads the address from X-Forwarded-For, which a client can forge.

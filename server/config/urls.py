@@ -13,6 +13,7 @@ urlpatterns = [
     path("", include("seenthere.geocoding.urls")),
     path("", include("seenthere.core.urls")),
     path("admin/login/", log_in_to_console),
+    path("admin/", include("seenthere.console.urls")),
     path("admin/", admin.site.urls),
 ]
 

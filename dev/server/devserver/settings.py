@@ -11,6 +11,7 @@ os.environ.setdefault("SECRET_KEY", "development-only")
 os.environ.setdefault("PUBLIC_URL", "http://localhost:8000")
 os.environ.setdefault("EMAIL_URL", "consolemail://")
 os.environ.setdefault("GEOCODER_URL", f"{os.environ['PUBLIC_URL']}/dev/geocoder")
+os.environ.setdefault("OEMBED_URL", f"{os.environ['PUBLIC_URL']}/dev/oembed")
 os.environ.setdefault("MEDIA_ROOT", str(LOCAL_DIRECTORY / "media"))
 
 from config.logs import configure_logging  # noqa: E402

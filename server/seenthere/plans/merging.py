@@ -1,6 +1,7 @@
 """Keeps plans intact when an editor merges duplicate places."""
 
 from django.db import transaction
+from django.db.models import F
 
 from seenthere.catalog.models import Place
 from seenthere.plans.models import MAX_NOTE_LENGTH, Plan, PlanItem
@@ -36,3 +37,4 @@ def _combine_items(item: PlanItem, *, into: PlanItem) -> None:
         into.source_video_id, into.source_start_sec = item.source_video_id, item.source_start_sec
     into.save()
     item.delete()
+    item.plan.items.filter(order__gt=item.order).update(order=F("order") - 1)

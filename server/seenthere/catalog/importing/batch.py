@@ -50,6 +50,17 @@ class ImportBatch:
     def reused_place_count(self) -> int:
         return len(self.rows) - len(self.places)
 
+    @property
+    def added_counts(self) -> dict[str, int]:
+        """The number of new objects of each kind that has any, keyed by its singular noun."""
+        counts = {
+            "region": len(self.regions),
+            "video": len(self.videos),
+            "place": len(self.places),
+            "timeline row": len(self.video_places),
+        }
+        return {noun: count for noun, count in counts.items() if count}
+
     def add_or_reuse_place(self, place: Place) -> UUID:
         """Return the id of the same place in the catalog or this batch, or else add `place`."""
         if duplicate_id := self._place_index.find_duplicate_id(place):
@@ -59,13 +70,7 @@ class ImportBatch:
         return place.pk
 
     def format_summary(self) -> str:
-        counts = {
-            "region": len(self.regions),
-            "video": len(self.videos),
-            "place": len(self.places),
-            "timeline row": len(self.video_places),
-        }
-        added = ", ".join(_format_count(count, noun) for noun, count in counts.items() if count)
+        added = ", ".join(_format_count(count, noun) for noun, count in self.added_counts.items())
         sentences = [f"Added {added}." if added else "Nothing was added."]
         if self.reused_place_count:
             sentences.append(f"Reused a place for {_format_count(self.reused_place_count, 'row')}.")

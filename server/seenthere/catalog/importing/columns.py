@@ -3,7 +3,7 @@
 from dataclasses import replace
 
 from seenthere.catalog.importing import cells
-from seenthere.catalog.importing.table import Column
+from seenthere.catalog.importing.header import Column
 from seenthere.catalog.models import Place, Region, Video
 from seenthere.catalog.youtube import parse_video_id
 

@@ -6,16 +6,12 @@ class SpreadsheetError(Exception):
 
 
 class MissingColumnsError(SpreadsheetError):
-    def __init__(
-        self, missing_names: list[str], headers: list[str], header_by_column: dict[str, str]
-    ) -> None:
+    def __init__(self, missing_names: list[str], headers: list[str]) -> None:
         super().__init__(
             f"No column was recognised for: {', '.join(missing_names)}. "
             f"The file’s headers are: {', '.join(headers)}."
         )
         self.missing_names = missing_names
-        self.headers = headers
-        self.header_by_column = header_by_column
 
 
 @dataclass(frozen=True, slots=True)

@@ -7,8 +7,8 @@ from django.core.management.base import BaseCommand, CommandError, CommandParser
 
 from seenthere.catalog.importing.batch import ImportBatch, run_import
 from seenthere.catalog.importing.errors import MissingColumnsError, SpreadsheetError
+from seenthere.catalog.importing.header import Column
 from seenthere.catalog.importing.spreadsheet import validate_file_size
-from seenthere.catalog.importing.table import Column
 
 
 class ImportCommand(BaseCommand, ABC):

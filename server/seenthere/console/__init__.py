@@ -1,0 +1,1 @@
+"""The editor console: the Django admin, and the pages that it lacks."""

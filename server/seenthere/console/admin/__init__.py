@@ -1,0 +1,3 @@
+from seenthere.console.admin import accounts, articles, places, regions, spots, videos
+
+__all__ = ["accounts", "articles", "places", "regions", "spots", "videos"]

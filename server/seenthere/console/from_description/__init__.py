@@ -1,0 +1,1 @@
+"""Adds a video from its link and description: paste, review, save."""

@@ -1,0 +1,1 @@
+"""The spreadsheet imports as console pages: upload, preview, import."""

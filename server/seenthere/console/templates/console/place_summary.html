@@ -1,0 +1,1 @@
+{% include "console/summary.html" with title=place.name subtitle=place.address category=place.category %}

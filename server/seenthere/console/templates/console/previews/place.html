@@ -1,0 +1,1 @@
+{% if original %}{% include "console/previews/place_card.html" with place=original %}{% endif %}

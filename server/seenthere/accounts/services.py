@@ -41,11 +41,10 @@ def request_sign_in_code(*, email: str) -> None:
         },
     )
     release_connection()
+    # `argsrepr` is what the worker logs in place of the arguments.
+    task = send_sign_in_code.s(email, code).set(argsrepr="[redacted]", expires=MAIL_TIMEOUT_SECONDS)
     try:
-        delivery = send_sign_in_code.apply_async(
-            (email, code), argsrepr="[redacted]", expires=MAIL_TIMEOUT_SECONDS
-        )
-        delivery.get(timeout=MAIL_TIMEOUT_SECONDS)
+        task.delay().get(timeout=MAIL_TIMEOUT_SECONDS)
     # The errors of the broker, the result backend and SMTP have no narrower base class.
     except Exception as error:
         logger.exception("sign_in_code_not_sent")

@@ -1,13 +1,12 @@
-from collections.abc import Awaitable, Callable, Mapping
-from typing import Any
+from asgiref.typing import (
+    ASGI3Application,
+    ASGIReceiveCallable,
+    ASGIReceiveEvent,
+    ASGISendCallable,
+    HTTPScope,
+)
 
 from seenthere.core.error_responses import build_error_response
-
-Scope = dict[str, Any]
-Message = Mapping[str, Any]
-Receive = Callable[[], Awaitable[Message]]
-Send = Callable[[Message], Awaitable[None]]
-Application = Callable[[Scope, Receive, Send], Awaitable[None]]
 
 MAX_API_BODY_BYTES = 256 * 1024
 MAX_CONSOLE_BODY_BYTES = 50 * 1024 * 1024
@@ -20,31 +19,42 @@ class BodyTooLargeError(Exception):
 class BodyLimitMiddleware:
     """Refuses an oversized body as it arrives. Django stores all of it before any check."""
 
-    def __init__(self, application: Application) -> None:
+    def __init__(self, application: ASGI3Application) -> None:
         self.application = application
 
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+    async def __call__(
+        self, scope: HTTPScope, receive: ASGIReceiveCallable, send: ASGISendCallable
+    ) -> None:
         is_console = scope["path"].startswith("/admin/")
         max_bytes = MAX_CONSOLE_BODY_BYTES if is_console else MAX_API_BODY_BYTES
         declared_bytes = int(dict(scope["headers"]).get(b"content-length", 0))
         received_bytes = 0
 
-        async def receive_within_limit() -> Message:
+        async def receive_within_limit() -> ASGIReceiveEvent:
             nonlocal received_bytes
             if declared_bytes > max_bytes:
                 raise BodyTooLargeError
-            message = await receive()
-            received_bytes += len(message.get("body", b""))
+            event = await receive()
+            if event["type"] == "http.request":
+                received_bytes += len(event["body"])
             if received_bytes > max_bytes:
                 raise BodyTooLargeError
-            return message
+            return event
 
         try:
             await self.application(scope, receive_within_limit, send)
         except BodyTooLargeError:
-            response = build_error_response("too_large", f"The body exceeds {max_bytes} bytes.")
-            headers = [(b"content-type", b"application/json")]
-            await send(
-                {"type": "http.response.start", "status": response.status_code, "headers": headers}
-            )
-            await send({"type": "http.response.body", "body": response.content})
+            await _send_refusal(send, max_bytes)
+
+
+async def _send_refusal(send: ASGISendCallable, max_bytes: int) -> None:
+    response = build_error_response("too_large", f"The body exceeds {max_bytes} bytes.")
+    await send(
+        {
+            "type": "http.response.start",
+            "status": response.status_code,
+            "headers": [(b"content-type", b"application/json")],
+            "trailers": False,
+        }
+    )
+    await send({"type": "http.response.body", "body": response.content, "more_body": False})

@@ -37,7 +37,7 @@ class NewItemSerializer(serializers.Serializer[None]):
 
 
 class NewItemsSerializer(serializers.Serializer[None]):
-    items = NewItemSerializer(many=True, max_length=MAX_LIST_LENGTH)
+    items = serializers.ListField(child=NewItemSerializer(), max_length=MAX_LIST_LENGTH)
 
 
 class ItemUpdateSerializer(serializers.Serializer[None]):
@@ -52,7 +52,7 @@ class DayAssignmentSerializer(serializers.Serializer[None]):
 
 
 class DayAssignmentsSerializer(serializers.Serializer[None]):
-    items = DayAssignmentSerializer(many=True, max_length=MAX_LIST_LENGTH)
+    items = serializers.ListField(child=DayAssignmentSerializer(), max_length=MAX_LIST_LENGTH)
     day_count = serializers.IntegerField(min_value=0, max_value=MAX_DAY_COUNT, required=False)
 
 

@@ -118,7 +118,7 @@ def _append_items(plan: Plan, user: User, items: Sequence[NewItem]) -> list[Plan
     if Place.objects.filter(id__in=list(new_items)).count() < len(new_items):
         raise errors.PlaceNotFoundError
 
-    video_ids = {item.source_video_id for item in new_items.values()}
+    video_ids = {item.source_video_id for item in new_items.values() if item.source_video_id}
     published_ids = set(
         Video.objects.published().filter(id__in=video_ids).values_list("id", flat=True)
     )

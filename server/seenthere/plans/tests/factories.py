@@ -2,6 +2,7 @@ import factory
 from factory.django import DjangoModelFactory
 
 from seenthere.accounts.tests.factories import UserFactory
+from seenthere.catalog.models import Place
 from seenthere.catalog.tests.factories import PlaceFactory
 from seenthere.plans.models import Invite, Membership, Plan, PlanItem, generate_invite_code
 
@@ -42,3 +43,11 @@ class PlanItemFactory(DjangoModelFactory):
     place = factory.SubFactory(PlaceFactory)
     added_by = factory.SelfAttribute("plan.owner")
     order = factory.LazyAttribute(lambda item: item.plan.items.count() + 1)
+
+
+def fill_plan(plan, *, item_count):
+    """Add `item_count` items to the empty `plan` with two inserts."""
+    places = Place.objects.bulk_create(PlaceFactory.build_batch(item_count))
+    PlanItem.objects.bulk_create(
+        PlanItem(plan=plan, place=place, order=order) for order, place in enumerate(places, start=1)
+    )

@@ -4,7 +4,7 @@ import 'tsx/cjs';
 import path from 'node:path';
 
 import type { ExpoConfig } from 'expo/config';
-import { withAndroidManifest } from 'expo/config-plugins';
+import { withAndroidManifest, withGradleProperties } from 'expo/config-plugins';
 
 import { version } from './package.json';
 import { APP_ID } from './src/platform/appId';
@@ -60,14 +60,13 @@ const plugins: ExpoConfig['plugins'] = [
   ],
 ];
 
-function getRequiredVariable(name: string): string {
-  const { [name]: value } = process.env;
+function requireVariable(name: string, value: string | undefined): string {
   if (!value) throw new Error(`${name} is not set. See docs/phone-builds.md.`);
   return value;
 }
 
 function getApiHostname(): string {
-  const apiUrl = getRequiredVariable('EXPO_PUBLIC_API_URL');
+  const apiUrl = requireVariable('EXPO_PUBLIC_API_URL', process.env.EXPO_PUBLIC_API_URL);
   const url = URL.parse(apiUrl);
   if (url?.origin !== apiUrl) {
     throw new Error(`EXPO_PUBLIC_API_URL must be an origin with no path, but is "${apiUrl}".`);
@@ -81,15 +80,27 @@ function getApiHostname(): string {
 /** Stops `expo prebuild`, because without the key the app would build and crash on its first map. */
 function withRequiredMapKey(config: ExpoConfig): ExpoConfig {
   return withAndroidManifest(config, (manifestConfig) => {
-    getRequiredVariable('GOOGLE_MAPS_ANDROID_API_KEY');
+    requireVariable('GOOGLE_MAPS_ANDROID_API_KEY', process.env.GOOGLE_MAPS_ANDROID_API_KEY);
     return manifestConfig;
+  });
+}
+
+/** Raises AsyncStorage's 6 MB cap on Android, since joined plans and bookmarks have no limit. */
+function withLargerStorage(config: ExpoConfig): ExpoConfig {
+  return withGradleProperties(config, (gradleConfig) => {
+    gradleConfig.modResults.push({
+      type: 'property',
+      key: 'AsyncStorage_db_size_in_MB',
+      value: '64',
+    });
+    return gradleConfig;
   });
 }
 
 export default function createConfig(): ExpoConfig {
   const hostname = getApiHostname();
   const buildNumber = process.env.BUILD_NUMBER ?? '1';
-  return withRequiredMapKey({
+  const config: ExpoConfig = {
     ...baseConfig,
     plugins,
     ios: {
@@ -123,5 +134,6 @@ export default function createConfig(): ExpoConfig {
         },
       ],
     },
-  });
+  };
+  return withLargerStorage(withRequiredMapKey(config));
 }

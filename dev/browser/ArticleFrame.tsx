@@ -1,6 +1,5 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
-
 import type { ArticleWebViewProps } from '@/platform/articleWebView/types';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
 export function ArticleFrame({ url, title, onLoad, onError }: ArticleWebViewProps): ReactNode {
   const reportError = useEffectEvent(onError);

@@ -1,3 +1,8 @@
+import type { DatePickerProps } from '@/platform/datePicker/types';
+import { toDateString } from '@/shared/format/dates';
+import { IconButton } from '@/shared/ui/IconButton';
+import { Sheet } from '@/shared/ui/Sheet';
+import { Text } from '@/shared/ui/Text';
 import {
   addDays,
   addMonths,
@@ -10,12 +15,6 @@ import {
 } from 'date-fns';
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-
-import type { DatePickerProps } from '@/platform/datePicker/types';
-import { toDateString } from '@/shared/format/dates';
-import { IconButton } from '@/shared/ui/IconButton';
-import { Sheet } from '@/shared/ui/Sheet';
-import { Text } from '@/shared/ui/Text';
 
 const DAYS_PER_WEEK = 7;
 /** The most that a month spans. A constant count keeps the arrows still between months. */

@@ -1,15 +1,14 @@
-import { useState, type ReactNode } from 'react';
-
 import { App } from '@/App';
 import type { NetworkServices } from '@/platform/networkServices';
 import type { Services, TokenStore } from '@/platform/services';
+import { useState, type ReactNode } from 'react';
 
-import { consoleCrashReporter } from '../phone/consoleCrashReporter';
-import { DemoPlayer } from '../phone/DemoPlayer';
 import { ArticleFrame } from './ArticleFrame';
 import { CalendarSheet } from './CalendarSheet';
 import { CanvasMap } from './map/CanvasMap';
 import { ShareSheet } from './ShareSheet';
+import { consoleCrashReporter } from '../phone/consoleCrashReporter';
+import { DemoPlayer } from '../phone/DemoPlayer';
 
 const TOKEN_KEY = 'seenthere.token';
 

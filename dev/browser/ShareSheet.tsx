@@ -1,11 +1,10 @@
-import * as Clipboard from 'expo-clipboard';
-import { useState, type ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
-
 import { ThemeProvider } from '@/shared/theme/ThemeProvider';
 import { applyOpacity, fixedColors, PAGE_GUTTER } from '@/shared/theme/tokens';
 import { Button } from '@/shared/ui/Button';
 import { Text } from '@/shared/ui/Text';
+import * as Clipboard from 'expo-clipboard';
+import { useState, type ReactNode } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
 
 interface ShareSheetProps {
   message: string;

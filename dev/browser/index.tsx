@@ -1,9 +1,8 @@
+import { createNetworkServices } from '@/platform/networkServices';
 import { registerRootComponent } from 'expo';
 
-import { createNetworkServices } from '@/platform/networkServices';
-
-import { getApiUrl } from '../phone/apiUrl';
 import { Preview } from './Preview';
+import { getApiUrl } from '../phone/apiUrl';
 
 const network = createNetworkServices(getApiUrl(location.hostname));
 

@@ -1,19 +1,23 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-
-import type { VideoPlayerProps } from '@/platform/videoPlayer/types';
+import type { PlayerFailure, VideoPlayerProps } from '@/platform/videoPlayer/types';
 import { formatTimestamp } from '@/shared/format/text';
 import { applyOpacity, fixedColors } from '@/shared/theme/tokens';
 import { Icon } from '@/shared/ui/Icon';
 import { Picture } from '@/shared/ui/Picture';
 import { Text } from '@/shared/ui/Text';
+import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 
-/** Stands in for the YouTube player: the thumbnail with a running clock. */
+/**
+ * Stands in for the YouTube player: the thumbnail with a running clock. A video id such as
+ * `demo-failure-neverReady` reports that failure.
+ */
 export function DemoPlayer({
   ref,
+  providerVideoId,
   thumbnailUrl,
   isSuspended,
   onTimeChange,
+  onFailure,
 }: VideoPlayerProps): ReactNode {
   const [seconds, setSeconds] = useState(0);
   const [isPlaying, setIsPlaying] = useState(false);
@@ -25,6 +29,12 @@ export function DemoPlayer({
       setIsPlaying(true);
     },
   }));
+
+  const reportFailure = useEffectEvent(onFailure);
+  useEffect(() => {
+    const [, failure] = providerVideoId.split('demo-failure-');
+    if (failure) reportFailure(failure as PlayerFailure);
+  }, [providerVideoId]);
 
   const reportTime = useEffectEvent(onTimeChange);
   useEffect(() => {

@@ -1,12 +1,11 @@
-import { registerRootComponent } from 'expo';
-import Constants from 'expo-constants';
-import type { ReactNode } from 'react';
-
 import { App } from '@/App';
 import { deviceServices } from '@/platform/deviceServices';
 import { createNetworkServices } from '@/platform/networkServices';
 import type { Services } from '@/platform/services';
 import type { VideoPlayerProps } from '@/platform/videoPlayer/types';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import type { ReactNode } from 'react';
 
 import { getApiUrl } from './apiUrl';
 import { consoleCrashReporter } from './consoleCrashReporter';

@@ -1,3 +1,11 @@
+import { MeasuredFrame } from '@/platform/map/MeasuredFrame';
+import { PinView } from '@/platform/map/PinView';
+import type { MapViewProps } from '@/platform/map/types';
+import { getViewportSize, type MeasuredMapProps } from '@/platform/map/useCameraFit';
+import { getVisibleBounds } from '@/shared/geo/camera';
+import type { LatLng } from '@/shared/geo/coordinates';
+import { useTheme } from '@/shared/theme/ThemeProvider';
+import { useDebouncedValue } from '@/shared/ui/useDebouncedValue';
 import {
   useEffect,
   useEffectEvent,
@@ -7,15 +15,6 @@ import {
   type CSSProperties,
   type ReactNode,
 } from 'react';
-
-import { MeasuredFrame } from '@/platform/map/MeasuredFrame';
-import { PinView } from '@/platform/map/PinView';
-import type { MapViewProps } from '@/platform/map/types';
-import { getViewportSize, type MeasuredMapProps } from '@/platform/map/useCameraFit';
-import { getVisibleBounds } from '@/shared/geo/camera';
-import type { LatLng } from '@/shared/geo/coordinates';
-import { useTheme } from '@/shared/theme/ThemeProvider';
-import { useDebouncedValue } from '@/shared/ui/useDebouncedValue';
 
 import { drawMap, mapColors, type MapScene } from './drawMap';
 import { loadLand, type Land } from './land';

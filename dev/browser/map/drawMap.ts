@@ -1,8 +1,7 @@
-import { geoPath } from 'd3-geo';
-
 import { getVisibleBounds, projectLatitude, type Camera, type Size } from '@/shared/geo/camera';
 import type { LatLng } from '@/shared/geo/coordinates';
 import { palettes, type ColorScheme } from '@/shared/theme/tokens';
+import { geoPath } from 'd3-geo';
 
 import { getVisibleLand, type Land } from './land';
 import { createProjection, getOffset } from './projection';

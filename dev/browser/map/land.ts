@@ -1,10 +1,9 @@
+import { getEastwardOffset, type Bounds } from '@/shared/geo/coordinates';
+import { getLongitudeSpan } from '@/shared/geo/viewport';
 import { geoArea } from 'd3-geo';
 import type { FeatureCollection, MultiPolygon, Polygon, Position } from 'geojson';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
-
-import { getEastwardOffset, type Bounds } from '@/shared/geo/coordinates';
-import { getLongitudeSpan } from '@/shared/geo/viewport';
 
 type Atlas = Topology<{ countries: GeometryCollection }>;
 

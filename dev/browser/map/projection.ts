@@ -1,7 +1,6 @@
-import { geoMercator, type GeoProjection } from 'd3-geo';
-
 import { projectLatitude, unprojectLatitude, type Camera } from '@/shared/geo/camera';
 import { wrapLongitude, type LatLng } from '@/shared/geo/coordinates';
+import { geoMercator, type GeoProjection } from 'd3-geo';
 
 /** A position or displacement in screen points, with `y` increasing downward. */
 export interface Offset {

@@ -1,7 +1,6 @@
-import { useRef, useState, type DOMAttributes, type MouseEvent } from 'react';
-
 import { getViewportSize, useCameraFit, type MeasuredMapProps } from '@/platform/map/useCameraFit';
 import type { Camera } from '@/shared/geo/camera';
+import { useRef, useState, type DOMAttributes, type MouseEvent } from 'react';
 
 import { getPoint, panCamera, zoomCamera, type Offset } from './projection';
 

@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Marker } from 'react-native-maps';
 
-import { PinView } from './PinView';
 import { toCoordinate } from './conversions';
+import { PinView } from './PinView';
 import type { MapPin } from './types';
 
 const SNAPSHOT_DELAY_MS = 500;

@@ -94,7 +94,7 @@ export function PlacesPane({
           </View>
         ))}
       {view === 'map' && mapEntry && (
-        <TimelineMap timeline={timeline} selectedEntry={mapEntry} onSelect={seekToEntry}>
+        <TimelineMap timeline={timeline} activeIndex={activeIndex} onSelect={seekToEntry}>
           {renderRow(mapEntry)}
         </TimelineMap>
       )}

@@ -14,15 +14,15 @@ const RESERVED_ROW_HEIGHT = 80;
 
 interface TimelineMapProps {
   timeline: TimelineEntry[];
-  selectedEntry: TimelineEntry;
+  activeIndex: number;
   onSelect: (entry: TimelineEntry) => void;
-  /** The row of `selectedEntry`. */
+  /** The row that floats over the map. */
   children: ReactNode;
 }
 
 export function TimelineMap({
   timeline,
-  selectedEntry,
+  activeIndex,
   onSelect,
   children,
 }: TimelineMapProps): ReactNode {
@@ -35,13 +35,14 @@ export function TimelineMap({
     label: `Pin ${pinNumber}: ${place.name}`,
     text: String(pinNumber),
     color: categoryColors[place.category],
-    isSelected: place.id === selectedEntry.place.id,
+    isSelected: place.id === timeline[activeIndex]?.place.id,
   }));
 
   /** Repeated presses on one pin step through the appearances of its place. */
   function handlePinPress(placeId: string): void {
     const appearances = timeline.filter(({ place }) => place.id === placeId);
-    const entry = appearances[(appearances.indexOf(selectedEntry) + 1) % appearances.length];
+    const nextIndex = appearances.findIndex(({ index }) => index === activeIndex) + 1;
+    const entry = appearances[nextIndex % appearances.length];
     if (entry) onSelect(entry);
   }
 

@@ -1,8 +1,8 @@
-import type { LatLng } from '../../shared/geo/coordinates';
 import { MIN_GAIN_KM } from './routing/distances';
 import { improvePath } from './routing/localSearch';
 import { copyPath, createPath, reverseSegment, type Path } from './routing/path';
 import { createRandom } from './routing/random';
+import type { LatLng } from '../../shared/geo/coordinates';
 
 // A count rather than a time limit, so that every phone computes the same route.
 const ITERATIONS_PER_POINT = 3;

@@ -21,7 +21,6 @@ import { useStableCallback } from '@/shared/ui/useStableCallback';
 
 import { DayPickerSheet } from '../DayPickerSheet';
 import { isUsingDays } from '../days';
-
 import { DayCompleteCard } from './DayCompleteCard';
 import { GuideRow } from './GuideRow';
 import { NextPlaceCard } from './NextPlaceCard';

@@ -36,6 +36,7 @@ export function NextPlaceCard({
   const watchMoment = useWatchMoment();
   const { openInMaps, mapsSheet } = useOpenInMaps();
   const pictureHeight = useWindowDimensions().height * PICTURE_TO_WINDOW_RATIO;
+  const watchLabel = `Watch from ${formatTimestamp(item.sourceStartSec ?? 0)}`;
   return (
     <View className="overflow-hidden rounded-card border border-outline bg-card">
       <Picture
@@ -46,10 +47,11 @@ export function NextPlaceCard({
         {item.sourceVideoId !== null && (
           <Pressable
             role="button"
+            aria-label={watchLabel}
             onPress={() => watchMoment(item)}
             className="self-end p-3 active:opacity-70"
           >
-            <Badge icon="play" label={`Watch from ${formatTimestamp(item.sourceStartSec ?? 0)}`} />
+            <Badge icon="play" label={watchLabel} />
           </Pressable>
         )}
       </Picture>

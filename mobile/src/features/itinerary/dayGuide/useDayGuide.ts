@@ -5,7 +5,6 @@ import { joinDetails } from '@/shared/format/text';
 import { getDistanceKm } from '@/shared/geo/distance';
 
 import { formatDayName, getDayItems, isUsingDays, listDays, type Day } from '../days';
-
 import { getDefaultDay } from './getDefaultDay';
 
 export interface GuideStep {

@@ -1,6 +1,5 @@
-import type { LatLng } from '../../../shared/geo/coordinates';
-
 import { createDistanceMatrix, type DistanceMatrix } from './distances';
+import type { LatLng } from '../../../shared/geo/coordinates';
 
 const NEIGHBOR_COUNT = 8;
 

@@ -3,7 +3,9 @@ import type { LatLng } from '@/shared/geo/coordinates';
 import { createDistanceMatrix, MIN_GAIN_KM, type DistanceMatrix } from '../routing/distances';
 import { createRandom } from '../routing/random';
 
-const RESTART_COUNT = 5;
+const MAX_START_COUNT = 5;
+/** Limits starts × points, so that the largest plan still splits without a long pause. */
+const POINT_BUDGET = 400;
 
 interface Partition {
   readonly distances: DistanceMatrix;
@@ -94,8 +96,9 @@ export function groupPoints(
   const distances = createDistanceMatrix(points);
   const freePoints = [...points.keys()].filter((point) => fixedGroups[point] === null);
   const getRandom = createRandom(1);
+  const startCount = Math.min(MAX_START_COUNT, Math.ceil(POINT_BUDGET / points.length));
 
-  const partitions = Array.from({ length: RESTART_COUNT }, () => {
+  const partitions = Array.from({ length: startCount }, () => {
     const sizes = Array.from({ length: groupCount }, () => 0);
     const partition: Partition = {
       distances,

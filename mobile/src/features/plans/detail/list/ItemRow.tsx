@@ -7,10 +7,10 @@ import { CategoryNumber } from '@/shared/ui/CategoryIcon';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Text } from '@/shared/ui/Text';
 
-import { PendingMark } from '../item/PendingMark';
 import { DragHandle } from './DragHandle';
 import { MomentButton } from './MomentButton';
 import { RouteLeg } from './RouteLeg';
+import { PendingMark } from '../item/PendingMark';
 
 /** Below this width, at the user's text size, the name needs the thumbnail's room. */
 const MIN_WIDTH_FOR_THUMBNAIL = 350;

@@ -65,7 +65,7 @@ function requireVariable(name: string, value: string | undefined): string {
   return value;
 }
 
-function getApiHostname(): string {
+function getApiUrl(): URL {
   const apiUrl = requireVariable('EXPO_PUBLIC_API_URL', process.env.EXPO_PUBLIC_API_URL);
   const url = URL.parse(apiUrl);
   if (url?.origin !== apiUrl) {
@@ -74,7 +74,7 @@ function getApiHostname(): string {
   if (process.env.NODE_ENV === 'production' && url.protocol !== 'https:') {
     throw new Error(`EXPO_PUBLIC_API_URL must use HTTPS in production, but is "${apiUrl}".`);
   }
-  return url.hostname;
+  return url;
 }
 
 /** Stops `expo prebuild`, because without the key the app would build and crash on its first map. */
@@ -98,11 +98,13 @@ function withLargerStorage(config: ExpoConfig): ExpoConfig {
 }
 
 export default function createConfig(): ExpoConfig {
-  const hostname = getApiHostname();
+  const { hostname, origin } = getApiUrl();
   const buildNumber = process.env.BUILD_NUMBER ?? '1';
   const config: ExpoConfig = {
     ...baseConfig,
     plugins,
+    // Metro would cache an inlined variable, and so could reuse the address of an earlier build.
+    extra: { apiUrl: origin },
     ios: {
       bundleIdentifier: APP_ID,
       buildNumber,

@@ -70,12 +70,27 @@ export class TestNetwork {
 
   /** Holds the requests back until the fault ends. */
   stallRequests(pattern: RequestPattern): () => void {
-    let release = () => {};
-    const released = new Promise<void>((resolve) => (release = resolve));
-    const removeRule = this.interceptRequests(pattern, (forward) => released.then(forward));
+    return this.interceptUntilEnd(pattern, (forward, faultEnd) => faultEnd.then(forward));
+  }
+
+  /** Lets the server handle the requests, and holds its replies back until the fault ends. */
+  stallReplies(pattern: RequestPattern): () => void {
+    return this.interceptUntilEnd(pattern, async (forward, faultEnd) => {
+      const [response] = await Promise.all([forward(), faultEnd]);
+      return response;
+    });
+  }
+
+  private interceptUntilEnd(
+    pattern: RequestPattern,
+    interceptor: (forward: () => Promise<Response>, faultEnd: Promise<void>) => Promise<Response>,
+  ): () => void {
+    let endFault = () => {};
+    const faultEnd = new Promise<void>((resolve) => (endFault = resolve));
+    const removeRule = this.interceptRequests(pattern, (forward) => interceptor(forward, faultEnd));
     return () => {
       removeRule();
-      release();
+      endFault();
     };
   }
 }

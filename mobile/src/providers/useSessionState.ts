@@ -21,7 +21,7 @@ export function useSessionState(): ActiveSession | null {
       const session: SessionContextValue = {
         user,
         signIn: (newSession) => manager.signIn(newSession),
-        signOut: () => manager.signOut(dataLayer),
+        signOut: () => manager.signOut({ user, dataLayer }),
         setUser: (newUser) => manager.setUser(newUser),
       };
       setActiveSession({ session, dataLayer });

@@ -8,6 +8,7 @@ import type { Session, User } from '@/shared/api/types';
 import { createDataLayer, type DataLayer } from '@/shared/sync/dataLayer';
 
 import { showDuplicateItems, showSaveFailure, showSessionEnded } from './notices';
+import { getRecentSearchesKey } from './recentSearchesKey';
 import { clearSession, loadSession, saveSession, saveUser } from './sessionStorage';
 
 export interface SessionState {
@@ -38,11 +39,12 @@ export class SessionManager {
     await this.openSession(session);
   }
 
-  /** Ends the session of `dataLayer`, also offline, and deletes its cache and queue. */
-  async signOut(dataLayer: DataLayer): Promise<void> {
+  /** Ends the session, also offline, and deletes all that the phone keeps for its account. */
+  async signOut({ user, dataLayer }: SessionState): Promise<void> {
     this.state = undefined;
     dataLayer.stop();
     dataLayer.api.POST('/auth/sign-out').catch(noop);
+    if (user) AsyncStorage.removeItem(getRecentSearchesKey(user.id)).catch(this.recordError);
     await this.closeSession(dataLayer.engine?.storage.deleteRows());
   }
 

@@ -6,6 +6,7 @@ import type { QueuedWrite } from './writes';
 export interface Rejection {
   id: string;
   reason: string;
+  writeIds: string[];
   descriptions: string[];
 }
 
@@ -31,12 +32,12 @@ const syncSlice = createSlice({
     removeWrite(state, { payload: writeId }: PayloadAction<string>) {
       state.writes = state.writes.filter(({ id }) => id !== writeId);
     },
-    rejectWrites(state, action: PayloadAction<{ id: string; reason: string; writeIds: string[] }>) {
-      const { writeIds, ...rejection } = action.payload;
+    rejectWrites(state, { payload }: PayloadAction<Omit<Rejection, 'descriptions'>>) {
+      const { writeIds } = payload;
       const rejectedWrites = state.writes.filter(({ id }) => writeIds.includes(id));
       if (rejectedWrites.length === 0) return;
       const descriptions = rejectedWrites.map(({ description }) => description);
-      state.rejections.push({ ...rejection, descriptions });
+      state.rejections.push({ ...payload, descriptions });
       state.writes = state.writes.filter(({ id }) => !writeIds.includes(id));
     },
     dismissRejections(state) {

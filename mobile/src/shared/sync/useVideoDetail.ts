@@ -14,6 +14,9 @@ export function useVideoDetail(videoId: string): CachedResult<VideoDetail> {
     queryKey: ['videos', 'detail', videoId],
     queryFn: () => getData(api.GET('/videos/{id}', { params: { path: { id: videoId } } })),
   });
-  const bookmark = useBookmarks().data?.find(({ video }) => video?.id === videoId);
+  // A bookmark made on a video card has no timeline until the server has answered.
+  const bookmark = useBookmarks().data?.find(
+    ({ video }) => video?.id === videoId && video.places.length > 0,
+  );
   return createCachedResult(query.data ?? bookmark?.video ?? undefined, query);
 }

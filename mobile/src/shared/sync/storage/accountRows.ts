@@ -52,13 +52,16 @@ export function joinRows(rows: Rows): AccountSnapshot {
   const bookmarks = getValues<Bookmark>(rows, 'bookmark').sort(
     (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
   );
+  const rejections = getValues<Rejection>(rows, 'rejection');
+  // The app can be killed after it has stored a rejection and before it has deleted the writes.
+  const writes = getValues<QueuedWrite>(rows, 'write')
+    .filter(({ id }) => !rejections.some(({ writeIds }) => writeIds.includes(id)))
+    .sort((first, second) => first.sequence - second.sequence);
   return {
     plans: getValues<Plan>(rows, 'plan'),
     hasLoadedPlans: rows.has('loaded/plans'),
     bookmarks: rows.has('loaded/bookmarks') ? bookmarks : undefined,
-    writes: getValues<QueuedWrite>(rows, 'write').sort(
-      (first, second) => first.sequence - second.sequence,
-    ),
-    rejections: getValues<Rejection>(rows, 'rejection'),
+    writes,
+    rejections,
   };
 }

@@ -53,14 +53,17 @@ test('day guide', async ({ page, account }) => {
   await captureScreen(page, 'itinerary-driver');
   await pressButton(page, 'Back');
 
-  await page.context().setOffline(true);
   for (const { place } of plan.items.slice(1, 4)) {
     await pressButton(page, `Mark ${place.name} as visited`);
   }
-  await captureScreen(page, 'itinerary-guide-complete-offline');
+  await captureScreen(page, 'itinerary-guide-complete');
   await pressButton(page, 'Choose a day');
   await captureScreen(page, 'itinerary-guide-days');
-  await page.context().setOffline(false);
   await page.getByRole('radio', { name: /^Day 3/ }).click();
   await captureScreen(page, 'itinerary-guide-empty');
+  await pressButton(page, 'Choose a day');
+  await page.getByRole('radio', { name: /^Day 2/ }).click();
+  await page.context().setOffline(true);
+  await pressButton(page, /as visited$/);
+  await captureScreen(page, 'itinerary-guide-offline');
 });

@@ -1,8 +1,9 @@
 import { createAccount, getBody, signIn, type Account } from '../support/accounts';
 import { captureScreen } from '../support/capture';
 import { openPlan, pressButton } from '../support/navigation';
-import { assignDays, getRows, selectDayChip } from '../support/planDetail';
-import { fetchItems, seedPlan } from '../support/seed';
+import { stallRequests, stubResponse } from '../support/network';
+import { assignDays, fetchPlan, getRows, selectDayChip } from '../support/planDetail';
+import { fetchItems, fetchVideos, seedPlan } from '../support/seed';
 import { expect, test } from '../support/test';
 
 async function dropKoreanPins({ api }: Account, count: number) {
@@ -18,12 +19,26 @@ async function dropKoreanPins({ api }: Account, count: number) {
   return items;
 }
 
-test('plan with days, and its sheets', async ({ page, account }) => {
+/** Four friends add one place from each Jeju video, and the first three days get theirs. */
+async function seedSharedTrip(owner: Account) {
   const members = await Promise.all(['Jun', 'Sora', 'Hana'].map(createAccount));
-  const items = await fetchItems(account, 'Jeju', 11);
   const dates = { startDate: '2027-04-09', endDate: '2027-04-12' };
-  const plan = await seedPlan(account, { title: 'Jeju with the crew', ...dates, items, members });
-  await assignDays(account, plan, [1, 1, 1, 2, 2, 2, 2, 2, 3]);
+  const plan = await seedPlan(owner, { title: 'Jeju with the crew', ...dates, members });
+  const moments = (await fetchVideos(owner, 'Jeju')).map(({ id, places }) => ({
+    id,
+    ...places[1]!,
+  }));
+  moments.sort((left, right) => right.place.lng - left.place.lng);
+  for (const [index, { id, place, startSec }] of moments.entries()) {
+    const { api } = [owner, ...members][index % 4]!;
+    const body = { items: [{ placeId: place.id, sourceVideoId: id, sourceStartSec: startSec }] };
+    await getBody(api.POST('/plans/{id}/items/batch', { params: { path: { id: plan.id } }, body }));
+  }
+  return assignDays(owner, await fetchPlan(owner, plan), [1, 1, 1, 2, 2, 2, 3]);
+}
+
+test('plan with days, and its sheets', async ({ page, account }) => {
+  const plan = await seedSharedTrip(account);
   await signIn(page, account);
 
   await openPlan(page, plan.title);
@@ -45,6 +60,7 @@ test('plan with days, and its sheets', async ({ page, account }) => {
   await captureScreen(page, 'plan-item-day');
   await page.getByRole('radio', { name: /^Day 1/ }).click();
   await pressButton(page, 'Add a note');
+  await page.getByRole('textbox', { name: 'Note' }).click();
   await page
     .getByRole('textbox', { name: 'Note' })
     .fill('Low tide is at 2 pm. Jun brings the mat.');
@@ -76,6 +92,20 @@ test('empty, simple and closed plans', async ({ page, account }) => {
   await owner.api.DELETE('/plans/{id}', { params: { path: { id: plan.id } } });
   await expect(page.getByText('This plan was deleted')).toBeVisible();
   await captureScreen(page, 'plan-deleted');
+});
+
+test('plan that is not on the phone yet', async ({ page, account }) => {
+  const { inviteCode } = await seedPlan(account, { title: 'Busan weekend' });
+  await stallRequests(page, /^\/plans/);
+  await signIn(page, account);
+
+  await page.goto(`/join/${inviteCode}`);
+  await expect(page.getByRole('progressbar', { name: 'Loading plan', exact: true })).toBeVisible();
+  await captureScreen(page, 'plan-loading');
+  await stubResponse(page, /^\/plans/, { status: 500, json: { code: 'unavailable', detail: '' } });
+  await page.goto(`/join/${inviteCode}`);
+  await expect(page.getByText('Couldn’t load this plan')).toBeVisible();
+  await captureScreen(page, 'plan-error');
 });
 
 test('plan at every limit', async ({ page, account }) => {

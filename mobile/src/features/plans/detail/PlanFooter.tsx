@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { isUsingDays } from '@/features/itinerary/days';
+import { getDayItems, isUsingDays } from '@/features/itinerary/days';
 import type { Plan } from '@/shared/api/types';
 import { Button } from '@/shared/ui/Button';
 import { EmptyState } from '@/shared/ui/EmptyState';
@@ -10,6 +10,7 @@ import { EmptyState } from '@/shared/ui/EmptyState';
 export function PlanFooter({ plan, day }: { plan: Plan; day: number | undefined }): ReactNode {
   const navigation = useNavigation();
   const params = { planId: plan.id, day };
+  const items = day === undefined ? plan.items : getDayItems(plan, day);
   return (
     <>
       {plan.items.length === 0 && (
@@ -31,7 +32,7 @@ export function PlanFooter({ plan, day }: { plan: Plan; day: number | undefined 
           variant="secondary"
           onPress={() => navigation.navigate('AddPlace', params)}
         />
-        {isUsingDays(plan) && plan.items.length > 0 && (
+        {isUsingDays(plan) && items.length > 0 && (
           <Button
             label="Start day guide"
             icon="compass-outline"

@@ -22,9 +22,9 @@ export function PlanMenuSheet({ plan, day, onOpenSheet, onClose }: PlanMenuSheet
   const shareItinerary = useShareItinerary();
   const isOwner = useCurrentUser().id === plan.ownerId;
 
-  function openDayGuide(): void {
+  function openDayScreen(name: 'AddPlace' | 'DayGuide'): void {
     onClose();
-    navigation.navigate('DayGuide', { planId: plan.id, day });
+    navigation.navigate(name, { planId: plan.id, day });
   }
 
   function shareAsText(): void {
@@ -39,6 +39,7 @@ export function PlanMenuSheet({ plan, day, onOpenSheet, onClose }: PlanMenuSheet
 
   return (
     <Sheet title="Plan options" onClose={onClose}>
+      <ListRow icon="add" title="Add a place" onPress={() => openDayScreen('AddPlace')} />
       {canSplitIntoDays(plan) && (
         <ListRow
           icon="calendar-outline"
@@ -48,7 +49,11 @@ export function PlanMenuSheet({ plan, day, onOpenSheet, onClose }: PlanMenuSheet
       )}
       {plan.items.length > 0 && (
         <>
-          <ListRow icon="compass-outline" title="Day guide" onPress={openDayGuide} />
+          <ListRow
+            icon="compass-outline"
+            title="Day guide"
+            onPress={() => openDayScreen('DayGuide')}
+          />
           <ListRow icon="share-outline" title="Share as text" onPress={shareAsText} />
         </>
       )}

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { getSurroundingCorners } from '@/shared/geo/viewport';
 import { goOffline, openPlan, pressButton, runOutsideApp } from '@test/actions';
 import { device, network, server } from '@test/environment';
-import { createNewItem, jun, mina, places, videos } from '@test/fixtures';
+import { createNewItem, FAKE_API_URL, jun, mina, places, videos } from '@test/fixtures';
 import { applyRemoteWrite, getRowNames, openItem, openSeededPlan } from '@test/planDetail';
 import { renderApp, restartApp } from '@test/renderApp';
 import { seedPlan } from '@test/seed';
@@ -72,11 +73,45 @@ describe('content', () => {
   });
 });
 
+describe('a plan that is not on this phone yet', () => {
+  async function openOwnInviteLink() {
+    await renderApp({ url: `${FAKE_API_URL}/join/${seedPlan({ items }).inviteCode}` });
+  }
+
+  it('shows a skeleton while it loads', async () => {
+    network.stallRequests('GET /plans');
+
+    await openOwnInviteLink();
+
+    expect(await screen.findByRole('progressbar', { name: 'Loading plan' })).toBeOnTheScreen();
+  });
+
+  it('loads on Retry after a failure', async () => {
+    const endFailure = network.failRequests('GET /plans', 'unavailable', { status: 500 });
+    await openOwnInviteLink();
+    await screen.findByText('Couldn’t load this plan');
+    endFailure();
+
+    await pressButton('Retry');
+
+    expect(getRowNames()).toEqual(['Dongmun Market', 'Hamdeok Beach']);
+  });
+});
+
 describe('map', () => {
   it('fits every place', async () => {
     await openSeededPlan({ items });
 
     expect(getMap().fittedPoints).toMatchObject(items.map(({ lat, lng }) => ({ lat, lng })));
+  });
+
+  it('moves to the user’s location on request', async () => {
+    device.location = { lat: 37.5, lng: 127 };
+    await openSeededPlan({ items });
+
+    await pressButton('Show my location');
+
+    expect(device.cameraFits).toEqual([getSurroundingCorners(device.location)]);
   });
 
   it('opens a place from its pin on the full-screen map', async () => {

@@ -8,8 +8,7 @@ import { DayChips } from './DayChips';
 import { toDayParam, useDayFilter } from './dayFilter';
 import { ItemSheet } from './item/ItemSheet';
 import { ItemList } from './list/ItemList';
-import { MapLayout } from './map/MapLayout';
-import { PlanMap } from './map/PlanMap';
+import { PlanMapLayout } from './map/PlanMapLayout';
 import { PlanFooter } from './PlanFooter';
 import { PlanHeader } from './PlanHeader';
 import { PlanLoader, type LoadedPlan } from './PlanLoader';
@@ -48,18 +47,13 @@ function PlanDetail(loadedPlan: LoadedPlan): ReactNode {
     </>
   );
   return (
-    <MapLayout
+    <PlanMapLayout
       mapSize="header"
       actions={actions}
-      renderMap={(insets) => (
-        <PlanMap
-          plan={plan}
-          filter={filter}
-          insets={insets}
-          selectedPlaceId={openPlaceId}
-          onPinPress={setOpenPlaceId}
-        />
-      )}
+      plan={plan}
+      filter={filter}
+      selectedPlaceId={openPlaceId}
+      onPinPress={setOpenPlaceId}
     >
       <ItemList
         {...loadedPlan}
@@ -73,7 +67,7 @@ function PlanDetail(loadedPlan: LoadedPlan): ReactNode {
         <ItemSheet plan={plan} placeId={openPlaceId} onClose={() => setOpenPlaceId(null)} />
       )}
       {sheetName && <PlanSheets plan={plan} day={day} name={sheetName} onChange={setSheetName} />}
-    </MapLayout>
+    </PlanMapLayout>
   );
 }
 

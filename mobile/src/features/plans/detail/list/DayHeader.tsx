@@ -50,7 +50,7 @@ export function DayHeader({ plan, day, onSplit }: DayHeaderProps): ReactNode {
       {items.length === 0 && (
         <View className="mb-2 rounded-row border border-dashed border-outline p-4">
           <Text variant="secondary" className="text-center">
-            Nothing planned yet. Tap a place under All to move it to this day.
+            Nothing planned yet. Tap any place in the plan to choose its day.
           </Text>
         </View>
       )}

@@ -6,7 +6,7 @@ import { useReorderableDrag } from 'react-native-reorderable-list';
 import { Icon } from '@/shared/ui/Icon';
 
 /** Starts a drag on touch. Screen readers use the row's move actions instead. */
-export function DragHandle(): ReactNode {
+export function DragHandle({ onDragStart }: { onDragStart: () => void }): ReactNode {
   const startDrag = useReorderableDrag();
   return (
     <View
@@ -14,6 +14,7 @@ export function DragHandle(): ReactNode {
       onStartShouldSetResponder={() => true}
       onResponderGrant={() => {
         startDrag();
+        onDragStart();
         void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
       }}
       className="w-11 items-center justify-center self-stretch"

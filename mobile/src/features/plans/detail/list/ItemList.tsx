@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-reorderable-list';
 
@@ -44,11 +44,17 @@ export function ItemList({
   const handleOpenInMaps = useStableCallback(openInMaps);
   const handleToggleVisited = useStableCallback(actions.toggleVisited);
   const handleMove = useStableCallback(actions.moveItem);
+  const draggedKeyRef = useRef<string>(null);
+  const handleDragStart = useStableCallback((placeId: string) => {
+    draggedKeyRef.current = placeId;
+  });
   const [panGesture] = useState(() => Gesture.Pan().hitSlop(dragArea).activeOffsetY([-4, 4]));
   const refreshControl = useRefreshControl(refetch);
   const paddingBottom = useBottomPadding();
 
-  function handleReorder({ from, to }: ReorderableListReorderEvent): void {
+  function handleReorder({ to }: ReorderableListReorderEvent): void {
+    // The event's `from` is stale if another member added or removed a place during the drag.
+    const from = entries.findIndex((entry) => entry.key === draggedKeyRef.current);
     const entry = entries[from];
     if (entry?.kind === 'item') actions.dropItem(entry.item, getDropTarget(entries, from, to));
   }
@@ -67,6 +73,7 @@ export function ItemList({
         onOpen={onOpenItem}
         onOpenInMaps={handleOpenInMaps}
         onToggleVisited={handleToggleVisited}
+        onDragStart={handleDragStart}
         onMove={handleMove}
       />
     );

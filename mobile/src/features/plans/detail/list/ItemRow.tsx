@@ -30,6 +30,7 @@ interface ItemRowProps {
   onOpen: (placeId: string) => void;
   onOpenInMaps: (place: PlaceSummary) => void;
   onToggleVisited: (item: PlanItem) => void;
+  onDragStart: (placeId: string) => void;
   onMove: (item: PlanItem, offset: 1 | -1) => void;
 }
 
@@ -43,6 +44,7 @@ export const ItemRow = memo(function ItemRow({
   onOpen,
   onOpenInMaps,
   onToggleVisited,
+  onDragStart,
   onMove,
 }: ItemRowProps): ReactNode {
   const { place } = item;
@@ -101,7 +103,7 @@ export const ItemRow = memo(function ItemRow({
           {thumbnailUrl !== undefined && hasRoomForThumbnail && (
             <MomentButton item={item} thumbnailUrl={thumbnailUrl} />
           )}
-          <DragHandle />
+          <DragHandle onDragStart={() => onDragStart(item.placeId)} />
         </View>
         {item.note !== '' && (
           <View className="mx-2 mb-2 rounded-[10px] bg-subtle px-3 py-1.5">

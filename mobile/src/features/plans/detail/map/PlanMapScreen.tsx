@@ -14,8 +14,7 @@ import { useDayFilter, type DayFilter } from '../dayFilter';
 import { ItemSheet } from '../item/ItemSheet';
 import { PlanLoader } from '../PlanLoader';
 import { PlanSkeleton } from '../PlanSkeleton';
-import { MapLayout } from './MapLayout';
-import { PlanMap } from './PlanMap';
+import { PlanMapLayout } from './PlanMapLayout';
 
 function formatSummary(plan: Plan, filter: DayFilter): string {
   if (filter === 'all') return formatCount(plan.items.length, 'place');
@@ -29,17 +28,12 @@ function FullScreenMap({ plan, initialDay }: { plan: Plan; initialDay?: number }
   const [openPlaceId, setOpenPlaceId] = useState<string | null>(null);
   const paddingBottom = useBottomPadding();
   return (
-    <MapLayout
+    <PlanMapLayout
       mapSize="full"
-      renderMap={(insets) => (
-        <PlanMap
-          plan={plan}
-          filter={filter}
-          insets={insets}
-          selectedPlaceId={openPlaceId}
-          onPinPress={setOpenPlaceId}
-        />
-      )}
+      plan={plan}
+      filter={filter}
+      selectedPlaceId={openPlaceId}
+      onPinPress={setOpenPlaceId}
     >
       <View className="gap-2" style={{ paddingBottom }}>
         <View className="px-gutter">
@@ -53,7 +47,7 @@ function FullScreenMap({ plan, initialDay }: { plan: Plan; initialDay?: number }
       {openPlaceId && (
         <ItemSheet plan={plan} placeId={openPlaceId} onClose={() => setOpenPlaceId(null)} />
       )}
-    </MapLayout>
+    </PlanMapLayout>
   );
 }
 

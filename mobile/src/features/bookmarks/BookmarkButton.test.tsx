@@ -8,10 +8,6 @@ import { seedBookmark } from '@test/seed';
 
 const video = videos.jejuEastCoast;
 
-function getStoredBookmarks() {
-  return server.bookmarks.getBookmarks(mina);
-}
-
 it.each([
   ['Video detail', video, 'video'],
   ['the article reader', articles.jejuByBus, 'article'],
@@ -21,7 +17,7 @@ it.each([
   await pressCard(title);
   await pressButton(`Bookmark: ${title}`);
 
-  expect(getStoredBookmarks()).toMatchObject([{ targetType, targetId: id }]);
+  expect(server.bookmarks.getBookmarks(mina)).toMatchObject([{ targetType, targetId: id }]);
 });
 
 it('shows a bookmark before the server answers', async () => {
@@ -39,7 +35,7 @@ it('removes an existing bookmark', async () => {
   await openTab('Search');
   await pressButton(`Remove bookmark: ${video.title}`);
 
-  expect(getStoredBookmarks()).toEqual([]);
+  expect(server.bookmarks.getBookmarks(mina)).toEqual([]);
 });
 
 it('keeps the timeline of a video bookmarked from its card for offline use', async () => {

@@ -8,10 +8,10 @@ import { Skeleton, SkeletonGroup } from '@/shared/ui/Skeleton';
 export function ArticlePageSkeleton(): ReactNode {
   return (
     <SkeletonGroup label="Loading article" className="gap-3 px-gutter pt-2">
+      <Skeleton className="mb-3 aspect-[3/2] rounded-card" />
       <Skeleton className="h-3 w-1/3 rounded-full" />
       <Skeleton className="h-8 w-5/6 rounded-full" />
-      <Skeleton className="h-4 w-2/3 rounded-full" />
-      <Skeleton className="my-3 aspect-video rounded-card" />
+      <Skeleton className="mb-8 h-4 w-2/3 rounded-full" />
       <Skeleton className="h-4 rounded-full" />
       <Skeleton className="h-4 rounded-full" />
       <Skeleton className="h-4 rounded-full" />

@@ -51,7 +51,7 @@ export function CardPage({ card, index, isCurrent, scrollOffset }: CardPageProps
           // A card without text usually has words in its image, which cropping would cut off.
           contentFit={hasText ? 'cover' : 'contain'}
           overlay={hasText ? 'scrim' : undefined}
-          className="flex-1 justify-end rounded-sheet p-6"
+          className="flex-1 justify-end rounded-sheet px-5 pb-6"
         >
           <Text variant="overline" color="white">
             {overline}

@@ -8,6 +8,8 @@ import { applyOpacity, fixedColors } from '@/shared/theme/tokens';
 import { Picture } from '@/shared/ui/Picture';
 import { Text } from '@/shared/ui/Text';
 
+const MAX_HERO_NAME_LENGTH = 9;
+
 interface RegionCoverProps {
   briefing: RegionBriefing;
   height: number;
@@ -25,14 +27,19 @@ export function RegionCover({ briefing, height }: RegionCoverProps): ReactNode {
     >
       {/* Keeps the light status bar legible over a pale sky. */}
       <LinearGradient
-        colors={[applyOpacity(fixedColors.scrim, 0.4), applyOpacity(fixedColors.scrim, 0)]}
+        colors={[applyOpacity(fixedColors.scrim, 0.3), applyOpacity(fixedColors.scrim, 0)]}
         locations={[0, 0.3]}
         style={StyleSheet.absoluteFill}
       />
       <Text variant="overline" color="white">
         Region briefing
       </Text>
-      <Text role="heading" variant="hero" color="white" numberOfLines={2}>
+      <Text
+        role="heading"
+        variant={name.length <= MAX_HERO_NAME_LENGTH ? 'hero' : 'display'}
+        color="white"
+        numberOfLines={2}
+      >
         {name}
       </Text>
       <Text color="white">

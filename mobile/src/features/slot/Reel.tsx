@@ -1,6 +1,5 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -9,8 +8,6 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { useTheme } from '@/shared/theme/ThemeProvider';
-import { applyOpacity } from '@/shared/theme/tokens';
 import { Text } from '@/shared/ui/Text';
 
 import { REEL_STOP_MS, type ReelContent } from './reels';
@@ -26,7 +23,6 @@ interface ReelProps extends ReelContent {
 }
 
 export function Reel({ name, labels, selectedIndex, isSpinning }: ReelProps): ReactNode {
-  const { colors } = useTheme();
   const fontSize = useWindowDimensions().width * FONT_SIZE_TO_WINDOW_WIDTH;
   const rowCount = Math.max(labels.length, 1);
   // Measured in rows. Modulo `rowCount`, it is the index of the label in the centre.
@@ -56,8 +52,6 @@ export function Reel({ name, labels, selectedIndex, isSpinning }: ReelProps): Re
   );
   const isBlank = selectedIndex === null && !isSpinning;
   const value = selectedIndex === null ? 'not drawn yet' : labels[selectedIndex];
-  const edgeColor = applyOpacity(colors.card, 0.9);
-  const centerColor = applyOpacity(colors.card, 0);
 
   return (
     <View
@@ -83,11 +77,8 @@ export function Reel({ name, labels, selectedIndex, isSpinning }: ReelProps): Re
             </Text>
           ))}
         </Animated.View>
-        <LinearGradient
-          colors={[edgeColor, centerColor, centerColor, edgeColor]}
-          locations={[0.1, 0.3, 0.7, 0.9]}
-          style={StyleSheet.absoluteFill}
-        />
+        <View className="absolute inset-x-0 top-0 h-[30px] bg-card opacity-70" />
+        <View className="absolute inset-x-0 bottom-0 h-[30px] bg-card opacity-70" />
       </View>
     </View>
   );

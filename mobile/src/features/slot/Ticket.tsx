@@ -49,8 +49,9 @@ export function Ticket({ result }: { result: SlotResult }): ReactNode {
       <Picture
         source={region.coverUrl}
         overlay="scrim"
+        contentPosition="bottom"
         placeholderIcon="map-outline"
-        className="min-h-[156px] justify-end px-4 py-3"
+        className="min-h-[164px] justify-end px-4 py-3"
       >
         <Text variant="overline" color="white">
           Your ticket to

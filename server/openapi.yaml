@@ -647,8 +647,12 @@ paths:
       security:
       - tokenAuth: []
       responses:
-        '204':
-          description: No response body
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
+          description: ''
         default:
           $ref: '#/components/responses/Error'
   /plans/{id}/items/batch:
@@ -1220,6 +1224,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/DayAssignmentRequest'
+          maxItems: 400
         dayCount:
           type: integer
           maximum: 366
@@ -1376,6 +1381,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/NewItemRequest'
+          maxItems: 400
       required:
       - items
     OwnerRequest:

@@ -52,6 +52,6 @@ class ItemView(APIView):
         fields = validate_body(request, ItemUpdateSerializer)
         return perform_write(request, services.update_item, plan_id=pk, place_id=place_id, **fields)
 
-    @describe_write()
+    @describe_write(responses={200: PlanSerializer})
     def delete(self, request: Request, pk: UUID, place_id: UUID) -> HttpResponse:
         return perform_write(request, services.remove_item, plan_id=pk, place_id=place_id)

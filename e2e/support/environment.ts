@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
@@ -35,8 +35,12 @@ export const serverEnvironment = {
   MEDIA_ROOT: path.join(OUTPUT_DIRECTORY, 'media'),
 };
 
+// The headless shell comes first, because it opens a page with less than half the CPU time.
+const CHROMIUM_COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
+
 export function findChromium(): string {
-  return (
-    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim()
-  );
+  const [commandPath] = spawnSync('which', CHROMIUM_COMMANDS).stdout.toString().split('\n');
+  const executablePath = process.env.CHROMIUM_PATH ?? commandPath;
+  if (!executablePath) throw new Error('Chromium is not on PATH, and CHROMIUM_PATH is not set.');
+  return executablePath;
 }

@@ -26,10 +26,11 @@ export function CodeInput({ code, hasError, isDisabled, onChange }: CodeInputPro
       cellCount={CODE_LENGTH}
       // A length limit would truncate a pasted "123 456" before its space is removed.
       maxLength={undefined}
-      readOnly={isDisabled}
+      editable={!isDisabled}
       value={code}
       onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
       rootStyle={{ gap: 8 }}
+      textInputStyle={{ color: 'transparent' }}
       renderCell={({ index, symbol, isFocused }) => (
         <View
           key={index}

@@ -8,6 +8,7 @@ import { VideoCard } from '@/features/videos/VideoCard';
 import { getErrorMessage } from '@/shared/api/errorMessages';
 import type { Video } from '@/shared/api/types';
 import { ErrorState } from '@/shared/ui/ErrorState';
+import { NextPageFooter } from '@/shared/ui/NextPageFooter';
 import { useRefreshControl } from '@/shared/ui/useRefreshControl';
 
 import { ResultsSkeleton } from './ResultsSkeleton';
@@ -42,18 +43,17 @@ export function VideoResults({ filters, header, emptyState }: VideoResultsProps)
   }
 
   function renderStatus(): ReactNode {
-    if (query.isPending || query.isFetchingNextPage) return <ResultsSkeleton />;
-    if (query.isError) {
+    if (query.isPending) return <ResultsSkeleton />;
+    if (query.isLoadingError) {
       return (
         <ErrorState
           title="Couldn’t load videos"
           message={getErrorMessage(query.error)}
-          isRetrying={query.isFetching}
-          onRetry={query.isFetchNextPageError ? query.fetchNextPage : query.refetch}
+          onRetry={query.refetch}
         />
       );
     }
-    return query.data.length === 0 && emptyState;
+    return query.data.length === 0 ? emptyState : <NextPageFooter query={query} />;
   }
 
   return (

@@ -19,7 +19,7 @@ interface SearchScreenState {
   videoFilters: VideoFilters;
   /** The YouTube link in the search text, which replaces the results. */
   link: YouTubeLink | null;
-  /** Null unless the user is typing. */
+  /** Shown while the user types, and afterwards if the text names no region. */
   suggestions: Suggestions | null;
   /** Empty unless the field is focused and blank. */
   recentSearches: string[];
@@ -40,7 +40,7 @@ export function useSearchScreen(params: TabParams['Search']): SearchScreenState 
   const regionText = link ? '' : filters.text.trim();
   const debouncedText = useDebouncedValue(regionText, DEBOUNCE_MS);
   const region = isTyping && regionText !== '' ? debouncedText : regionText;
-  const suggestions = useSuggestions(isTyping ? region : '');
+  const suggestions = useSuggestions(region);
 
   function stopTyping(): void {
     setIsTyping(false);
@@ -61,9 +61,9 @@ export function useSearchScreen(params: TabParams['Search']): SearchScreenState 
   return {
     filters,
     hasFilters,
-    videoFilters: { region, length, moods, creator },
+    videoFilters: { region: region || undefined, length, moods, creator },
     link,
-    suggestions,
+    suggestions: isTyping || suggestions?.regions.length === 0 ? suggestions : null,
     recentSearches: isTyping && filters.text === '' ? recentSearches : [],
     startTyping: () => setIsTyping(true),
     changeText: (text) => {

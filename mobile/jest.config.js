@@ -32,6 +32,9 @@ function createProject(platform) {
     testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/emptyModule.js',
+      // Metro resolves this to the source. The CommonJS build's gesture callbacks are not worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@assets/(.*)$': '<rootDir>/assets/$1',
       '^@test/(.*)$': '<rootDir>/test/$1',

@@ -8,6 +8,10 @@ import { applyOpacity } from '@/shared/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
 
+// YouTube's only guaranteed thumbnail is 4:3, with black bars above and below the 16:9 frame.
+const LETTERBOXED_SUFFIX = '/hqdefault.jpg';
+const letterboxCrop = { top: '-16.7%', bottom: '-16.7%' } as const;
+
 interface PictureProps {
   /** A URL or a bundled asset. */
   source: string | number | null | undefined;
@@ -49,7 +53,10 @@ export function Picture({
           accessibilityLabel={altText}
           contentFit={contentFit}
           contentPosition={contentPosition}
-          style={StyleSheet.absoluteFill}
+          style={[
+            StyleSheet.absoluteFill,
+            String(source).endsWith(LETTERBOXED_SUFFIX) && letterboxCrop,
+          ]}
         />
       ) : null}
       {overlay === 'scrim' && (

@@ -7,8 +7,6 @@ import type { NewPlanItem } from '@/shared/api/types';
 import { scenes } from '@/shared/theme/scenes';
 import { Button } from '@/shared/ui/Button';
 import { ErrorState } from '@/shared/ui/ErrorState';
-import { Icon } from '@/shared/ui/Icon';
-import { ListRow } from '@/shared/ui/ListRow';
 import { Picture } from '@/shared/ui/Picture';
 import { Sheet } from '@/shared/ui/Sheet';
 import { Text } from '@/shared/ui/Text';
@@ -65,18 +63,22 @@ export function AddToPlanSheet({
     navigation.navigate('CreatePlan', { title: newPlanTitle, items });
   }
 
-  const footer = hasNoPlans ? (
-    <Button label="New plan" icon="add" onPress={handleNewPlan} />
-  ) : (
-    <Button label="Save" isDisabled={!hasSelection} onPress={handleSave} />
-  );
-  const newPlanTile = (
-    <View className="h-12 w-12 items-center justify-center rounded-thumbnail border border-dashed border-subtle-foreground">
-      <Icon name="add" />
+  const footer = (
+    <View className="flex-row gap-2.5">
+      <Button
+        label="New plan"
+        icon="add"
+        variant={hasNoPlans ? 'primary' : 'secondary'}
+        onPress={handleNewPlan}
+        className="flex-1"
+      />
+      {!hasNoPlans && (
+        <Button label="Save" isDisabled={!hasSelection} onPress={handleSave} className="flex-1" />
+      )}
     </View>
   );
   return (
-    <Sheet overline="Add to plan" title={title} footer={!error && footer} onClose={onClose}>
+    <Sheet overline="Add to plan" title={title} footer={footer} onClose={onClose}>
       {!options && !error && <RowsSkeleton label="Loading plans" />}
       {error && (
         <ErrorState
@@ -88,11 +90,7 @@ export function AddToPlanSheet({
       {options?.map((option) => (
         <PlanOptionRow key={option.plan.id} option={option} onPress={() => toggleOption(option)} />
       ))}
-      {hasNoPlans ? (
-        <NoPlansNotice />
-      ) : (
-        <ListRow title="New plan" leading={newPlanTile} onPress={handleNewPlan} />
-      )}
+      {hasNoPlans && <NoPlansNotice />}
     </Sheet>
   );
 }

@@ -17,8 +17,9 @@ export function getPlanChanges(initial: PlanValues, values: PlanValues): PlanCha
   };
 }
 
-/** Returns the items of `plan` whose day is past the end of the trip that `values` describes. */
-export function findUnscheduledItems(plan: Plan, values: PlanValues): PlanItem[] {
-  const dayCount = countDatedDays(values) ?? values.dayCount;
+/** Returns the items of `plan` whose day is past the end of the trip after `changes`. */
+export function findUnscheduledItems(plan: Plan, changes: PlanChanges): PlanItem[] {
+  const changedPlan = { ...plan, ...changes };
+  const dayCount = countDatedDays(changedPlan) ?? changedPlan.dayCount;
   return plan.items.filter((item) => item.day !== null && item.day > dayCount);
 }

@@ -5,6 +5,7 @@ import { useForm, useFormState, type Control } from 'react-hook-form';
 
 import type { Plan, PlanItem } from '@/shared/api/types';
 import { useWriteQueue } from '@/shared/sync/useWriteQueue';
+import type { PlanChanges } from '@/shared/sync/writes';
 import { useDiscardGuard } from '@/shared/ui/useDiscardGuard';
 
 import { findUnscheduledItems, getPlanChanges } from './planChanges';
@@ -29,30 +30,30 @@ export function useEditPlan(plan: Plan): EditPlan {
   const { enqueue } = useWriteQueue();
   const { title, startDate, endDate, dayCount } = plan;
   const [defaultValues] = useState({ title, startDate, endDate, dayCount });
-  const [unconfirmedValues, setUnconfirmedValues] = useState<PlanValues | null>(null);
+  const [unconfirmedChanges, setUnconfirmedChanges] = useState<PlanChanges | null>(null);
   const { control, handleSubmit } = useForm<PlanValues>({
     resolver: zodResolver(planSchema),
     defaultValues,
   });
   const { discardSheet, allowLeaving } = useDiscardGuard(useFormState({ control }).isDirty);
 
-  function savePlan(values: PlanValues): void {
+  function savePlan(changes: PlanChanges): void {
     // A second press can arrive during the closing transition.
     if (!navigation.isFocused()) return;
-    const changes = getPlanChanges(defaultValues, values);
     if (Object.keys(changes).length > 0) enqueue({ type: 'updatePlan', planId: plan.id, changes });
     allowLeaving();
     navigation.goBack();
   }
 
   const submitForm = handleSubmit((values) => {
-    if (findUnscheduledItems(plan, values).length > 0) setUnconfirmedValues(values);
-    else savePlan(values);
+    const changes = getPlanChanges(defaultValues, values);
+    if (findUnscheduledItems(plan, changes).length > 0) setUnconfirmedChanges(changes);
+    else savePlan(changes);
   });
-  const shortening = unconfirmedValues && {
-    items: findUnscheduledItems(plan, unconfirmedValues),
-    onConfirm: (): void => savePlan(unconfirmedValues),
-    onClose: (): void => setUnconfirmedValues(null),
+  const shortening = unconfirmedChanges && {
+    items: findUnscheduledItems(plan, unconfirmedChanges),
+    onConfirm: (): void => savePlan(unconfirmedChanges),
+    onClose: (): void => setUnconfirmedChanges(null),
   };
   return { control, shortening, discardSheet, submitForm };
 }

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
@@ -6,9 +7,11 @@ import { MAX_PLAN_MEMBERS } from '@/shared/api/limits';
 import { formatDateRange } from '@/shared/format/dates';
 import { formatCount, joinDetails } from '@/shared/format/text';
 import { OfflineBanner } from '@/shared/sync/OfflineBanner';
+import { applyOpacity, fixedColors } from '@/shared/theme/tokens';
 import { Avatar } from '@/shared/ui/Avatar';
 import { Button } from '@/shared/ui/Button';
 import { FieldError } from '@/shared/ui/FieldError';
+import { FocusedStatusBar } from '@/shared/ui/FocusedStatusBar';
 import { Icon } from '@/shared/ui/Icon';
 import { Picture } from '@/shared/ui/Picture';
 import { Skeleton, SkeletonGroup } from '@/shared/ui/Skeleton';
@@ -21,6 +24,10 @@ import { getPlanCover } from '../list/planCover';
 /** The height that the text and the buttons need below the cover. */
 const CONTENT_HEIGHT = 440;
 const MIN_COVER_HEIGHT = 150;
+const STATUS_BAR_SCRIM = [
+  applyOpacity(fixedColors.scrim, 0.45),
+  applyOpacity(fixedColors.scrim, 0),
+] as const;
 
 function useCoverHeight(): number {
   return Math.max(MIN_COVER_HEIGHT, useWindowDimensions().height - CONTENT_HEIGHT);
@@ -100,7 +107,10 @@ export function Invitation({
   );
   return (
     <InvitationLayout action={action} onCancel={onCancel}>
-      <Picture source={cover} overlay="fade" style={{ height }} />
+      <FocusedStatusBar style="light" />
+      <Picture source={cover} overlay="fade" style={{ height }}>
+        <LinearGradient colors={STATUS_BAR_SCRIM} style={{ height: 96 }} />
+      </Picture>
       <View className="items-center px-gutter py-3">
         <Avatar user={{ id: invite.planId, displayName: invite.ownerName }} size={52} />
         <Text variant="overline" className="mb-1 mt-3.5 text-center">

@@ -1,20 +1,24 @@
 import type { Plan } from '@/shared/api/types';
-import { scenes } from '@/shared/theme/scenes';
+
+import { defaultCovers } from './defaultCovers';
 
 /** An image URL or a bundled asset. */
 export type PlanCover = string | number;
 
 type CoverFields = Pick<Plan, 'id' | 'videos'>;
 
-const illustrations = Object.values(scenes);
+/** Returns the last 16 bits of the random UUID `planId`, to vary the look between plans. */
+export function hashPlanId(planId: string): number {
+  return parseInt(planId.slice(-4), 16);
+}
 
-/** Returns the plan's video thumbnails, then every illustration, from an offset that its id fixes. */
+/** Returns the plan's video thumbnails, then the default covers from an offset that its id fixes. */
 function listCandidates({ id, videos }: CoverFields): PlanCover[] {
-  const offset = parseInt(id.slice(-4), 16) % illustrations.length;
+  const offset = hashPlanId(id) % defaultCovers.length;
   return [
     ...videos.map((video) => video.thumbnailUrl),
-    ...illustrations.slice(offset),
-    ...illustrations.slice(0, offset),
+    ...defaultCovers.slice(offset),
+    ...defaultCovers.slice(0, offset),
   ];
 }
 

@@ -5,43 +5,23 @@ from dataclasses import dataclass
 from itertools import pairwise
 
 from seenthere.catalog.chapters.names import clean_name
+from seenthere.catalog.chapters.terms import (
+    CLOCK_PREFIX,
+    CLOCK_SUFFIX,
+    CREDITS_HEADING,
+    HOURS_HEADING,
+    OPENING_HOURS_TERM,
+    SCHEDULE_TERM,
+)
 from seenthere.catalog.timestamps import TIMESTAMP_PATTERN, parse_timestamp
 
 TIME_OR_RANGE = re.compile(
     rf"(?<![0-9])(?<![0-9]:)(?P<start>{TIMESTAMP_PATTERN})(?!:?[0-9])"
-    rf"(?:[\])]? ?(?:[-–—−~〜→]|to|부터|から) ?(?:익일|새벽|翌)? ?[\[(]?(?P<end>{TIMESTAMP_PATTERN})"
-    r"(?!:?[0-9]))?"
+    rf"(?:[\])]? ?(?:[-–—−~〜→]|to|부터|から) ?(?:익일|새벽|翌)? ?[\[(]?"
+    rf"(?P<end>{TIMESTAMP_PATTERN})(?!:?[0-9]))?"
 )
-CLOCK_PREFIX = re.compile(
-    r"(?:\b[ap]\.?m\.?|오전|오후|午前|午後|上午|下午|早上|晚上|[0-9]{4}(?:[-./][0-9]{1,2}){2}) ?$",
-    re.IGNORECASE,
-)
-CLOCK_SUFFIX = re.compile(r" ?(?:[ap]\.?m|[AP]\.?M|Uhr|[KJEP]ST|GMT|UTC)(?![A-Za-z])")
-SCHEDULE_TERM = re.compile(
-    r"\b(?:hours?|open(?:s|ing times?)?|clos(?:e[sd]?|ing)|daily|every ?day|week(?:day|end)s?"
-    r"|break ?time|last order|l\.?o|check[ -]?(?:in|out)|lunch|dinner|depart(?:s|ure)"
-    r"|(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:days?)?)\b"
-    r"|영업|운영|(?:이용|관람|입장|휴게|준비) ?시간|기간|매일|매주|평일|주말|휴무|요일|오픈|마감"
-    r"|브레이크|라스트 ?오더|체크 ?(?:인|아웃)|입실|퇴실|첫차|막차|[0-9]월 ?[0-9]{1,2}일"
-    r"|\b[월화수목금토일月火水木金土日]\b"
-    r"|営業|開店|閉店|開場|開演|定休|毎日|毎週|平日|土日|曜|ランチ|ディナー|チェック(?:イン|アウト)"
-    r"|营业|營業|[开開]放|每[天日周週]|[周週][一二三四五六日]|星期"
-    r"|[0-9]{4}[-./][0-9]{1,2}[-./][0-9]|\b[0-9]{1,2}/[0-9]{1,2}\b",
-    re.IGNORECASE,
-)
-HOURS_HEADING = re.compile(
-    r"(?:\bhours|\bopening times?|(?:영업|운영|이용|관람) ?시간|시간표|営業時間|营业时间|營業時間)\W*$",
-    re.IGNORECASE,
-)
-OPENING_HOURS_TERM = re.compile(
-    r"(?:opening |business )?hours|last order|l\.?o\.?|(?:영업|운영) ?시간|라스트 ?오더|브레이크 ?타임|営業時間",
-    re.IGNORECASE,
-)
-CREDITS_HEADING = re.compile(
-    r"\W*(?:\w+ )?(?:출처|credits?|bgm|music(?: used)?|tracklist|배경 ?음악|使用楽?曲)"
-    r"(?: ?(?:정보|list|info))?\W*",
-    re.IGNORECASE,
-)
+MAX_LINE_DISTANCE = 7
+MIDNIGHT_AS_SECONDS = parse_timestamp("24:00")
 
 
 @dataclass(frozen=True)
@@ -57,57 +37,79 @@ class Marker:
 
 
 def find_markers(lines: list[str]) -> list[Marker]:
-    """Return the markers of `lines` that denote chapters, in the order of the text.
-
-    `10:00 Dinner` reads equally as a chapter or a schedule, so such a marker counts only when
-    it continues the list of a neighbour that counts.
-    """
-    markers = _read_markers(lines)
-    accepted = {marker for marker in markers if not marker.resembles_schedule}
-    for leads_line in (True, False):
-        same_layout = [marker for marker in markers if marker.leads_line == leads_line]
-        links = [pair for pair in pairwise(same_layout) if _continues_list(*pair)]
-        for earlier, later in [*links, *reversed(links)]:
-            if earlier in accepted or later in accepted:
-                accepted |= {earlier, later}
-    return [marker for marker in markers if marker in accepted]
+    """Return the markers of `lines` that denote chapters, in the order of the text."""
+    return _drop_mentions(_drop_schedules(_read_markers(lines)))
 
 
 def contains_time(line: str) -> bool:
     return TIME_OR_RANGE.search(line) is not None
 
 
+def _drop_schedules(markers: list[Marker]) -> list[Marker]:
+    """`10:00 Dinner` may be a chapter or a schedule, so it counts only as part of a list."""
+    accepted = {marker for marker in markers if not marker.resembles_schedule}
+    for leads_line in (True, False):
+        same_layout = [marker for marker in markers if marker.leads_line == leads_line]
+        links = [pair for pair in pairwise(same_layout) if _continues_in_same_form(*pair)]
+        accepted = _add_linked_markers(accepted, links)
+    return [marker for marker in markers if marker in accepted]
+
+
+def _drop_mentions(markers: list[Marker]) -> list[Marker]:
+    """Where lines that start with a time form a list, a time in other prose is no chapter."""
+    leading = {marker for marker in markers if marker.leads_line}
+    if len(leading) < 3:
+        return markers
+    links = [pair for pair in pairwise(markers) if _continues_list(*pair)]
+    accepted = _add_linked_markers(leading, links)
+    return [marker for marker in markers if marker in accepted]
+
+
+def _add_linked_markers(markers: set[Marker], links: list[tuple[Marker, Marker]]) -> set[Marker]:
+    """Return `markers` and all that a chain of `links`, which are in text order, reaches."""
+    reached = set(markers)
+    for link in [*links, *reversed(links)]:
+        if not reached.isdisjoint(link):
+            reached.update(link)
+    return reached
+
+
 def _read_markers(lines: list[str]) -> list[Marker]:
     markers: list[Marker] = []
-    heading = ""
+    is_in_credits = is_in_hours = False
     for line_index, line in enumerate(lines):
         if not contains_time(line):
-            heading = line
-        if CREDITS_HEADING.fullmatch(heading):
+            is_in_credits = CREDITS_HEADING.fullmatch(line) is not None
+            is_in_hours = HOURS_HEADING.search(line) is not None
+        if is_in_credits:
             continue
         for match, before, after in _split_line(line):
-            start_sec = parse_timestamp(match["start"])
-            end_sec = parse_timestamp(match["end"]) if match["end"] else None
-            leads_line = not clean_name(before)
             text = f"{before} {after}"
-            if OPENING_HOURS_TERM.fullmatch(clean_name(text)):
+            name = clean_name(text)
+            if OPENING_HOURS_TERM.fullmatch(name) or (is_in_hours and not name):
                 continue
-            has_schedule_context = bool(
-                SCHEDULE_TERM.search(text) if clean_name(text) else HOURS_HEADING.search(heading)
-            )
-            opens_list = start_sec == 0 and leads_line and end_sec != 24 * 60
-            resembles_schedule = (
-                not opens_list
-                and start_sec <= 24 * 60
-                and (
-                    _is_round_range(start_sec, end_sec)
-                    or (has_schedule_context and (start_sec % 5 == 0 or not leads_line))
-                )
-            )
-            markers.append(
-                Marker(line_index, start_sec, end_sec, text, leads_line, resembles_schedule)
-            )
+            start_sec, end_sec = _parse_range(match)
+            leads_line = not clean_name(before)
+            is_doubtful = _resembles_schedule(match, name, leads_line=leads_line)
+            markers.append(Marker(line_index, start_sec, end_sec, text, leads_line, is_doubtful))
     return markers
+
+
+def _parse_range(match: re.Match[str]) -> tuple[int, int | None]:
+    return parse_timestamp(match["start"]), parse_timestamp(match["end"]) if match["end"] else None
+
+
+def _resembles_schedule(match: re.Match[str], name: str, *, leads_line: bool) -> bool:
+    """Times of day end at 24:00 and are mostly round, as in `11:30-21:00`."""
+    start_sec, end_sec = _parse_range(match)
+    opens_list = start_sec == 0 and leads_line and end_sec != MIDNIGHT_AS_SECONDS
+    if opens_list or start_sec > MIDNIGHT_AS_SECONDS:
+        return False
+    if end_sec is not None and start_sec % 10 == end_sec % 10 == 0:
+        return True
+    if end_sec is None and (f"({match[0]})" in match.string or f"[{match[0]}]" in match.string):
+        return False
+    return SCHEDULE_TERM.search(name) is not None and (start_sec % 5 == 0 or not leads_line)
 
 
 def _split_line(line: str) -> list[tuple[re.Match[str], str, str]]:
@@ -131,6 +133,8 @@ def _split_line(line: str) -> list[tuple[re.Match[str], str, str]]:
 
 
 def _lists_schedule(line: str, matches: list[re.Match[str]]) -> bool:
+    if parse_timestamp(matches[0]["start"]) == 0:
+        return False
     are_round = all(parse_timestamp(match["start"]) % 5 == 0 for match in matches[1:])
     before_first = line[: matches[0].start()]
     return SCHEDULE_TERM.search(line if are_round else before_first) is not None
@@ -144,15 +148,16 @@ def _is_clock_time(match: re.Match[str]) -> bool:
     )
 
 
-def _is_round_range(start_sec: int, end_sec: int | None) -> bool:
-    """Opening hours fall on round minutes, as in `11:30-21:00`; chapters rarely do."""
-    return end_sec is not None and start_sec % 10 == 0 and end_sec % 10 == 0
-
-
 def _continues_list(earlier: Marker, later: Marker) -> bool:
+    is_ascending = (earlier.end_sec or earlier.start_sec) <= later.start_sec
+    return is_ascending and later.line_index - earlier.line_index <= MAX_LINE_DISTANCE
+
+
+def _continues_in_same_form(earlier: Marker, later: Marker) -> bool:
     if earlier.end_sec is not None and abs(later.start_sec - earlier.end_sec) <= 1:
         return True
-    have_same_form = (earlier.end_sec is None) == (later.end_sec is None)
-    line_distance = later.line_index - earlier.line_index
-    is_ascending = (earlier.end_sec or earlier.start_sec) < later.start_sec
-    return is_ascending and have_same_form and line_distance <= (6 if later.leads_line else 2)
+    if (earlier.end_sec is None) != (later.end_sec is None):
+        return False
+    # Opening hours have the layout `Name 3:15` too, so there only adjacent lines form a list.
+    are_adjacent = later.line_index - earlier.line_index <= 1
+    return _continues_list(earlier, later) and (later.leads_line or are_adjacent)

@@ -44,6 +44,9 @@ def parse_chapters(description: str) -> list[Chapter]:
 
 def _get_detail_lines(line_index: int, lines: list[str], marker_indexes: set[int]) -> list[str]:
     """Return the lines after `line_index`, up to the next blank line or chapter."""
+    is_double_spaced = line_index + 4 in marker_indexes and not lines[line_index + 1]
+    if is_double_spaced and line_index + 2 not in marker_indexes:
+        return [lines[line_index + 2]]
     indexes = range(line_index + 1, min(line_index + 1 + MAX_DETAIL_LINE_COUNT, len(lines)))
     block = takewhile(lambda index: lines[index] and index not in marker_indexes, indexes)
     return [lines[index] for index in block]

@@ -131,6 +131,25 @@ def test_keeps_a_chapter_named_like_a_schedule_inside_a_list():
     assert [chapter.start_sec for chapter in parse_chapters(description)] == [42, 180, 330]
 
 
+@pytest.mark.parametrize("description", ["0:00 Udo 5:00 Lunch", "Udo (0:00)\n\n\nLunch (5:00)"])
+def test_keeps_a_chapter_named_like_a_schedule_in_other_layouts(description):
+    assert parse_times_and_names(description) == [(0, "Udo"), (300, "Lunch")]
+
+
+def test_ignores_a_time_in_the_prose_around_a_list():
+    description = (
+        "Our flight left at 08:35.\n\n0:00 Intro\n0:42 Udo\n3:15 Hamdeok\nDay 2 4:10 Aewol"
+    )
+
+    assert [chapter.start_sec for chapter in parse_chapters(description)] == [0, 42, 195, 250]
+
+
+def test_reads_an_address_in_a_double_spaced_list():
+    chapters = parse_chapters("0:42 Udo\n\n12 Harbour Rd, Jeju\n\n3:15 Hamdeok")
+
+    assert chapters[0].address == "12 Harbour Rd, Jeju"
+
+
 def test_keeps_round_ranges_that_follow_each_other():
     description = "0:00-1:30 Udo\n1:30-4:00 Hamdeok"
 

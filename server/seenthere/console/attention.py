@@ -1,4 +1,4 @@
-"""Conditions that an editor should look at. The dashboard counts them and the lists filter by them."""
+"""Conditions that need an editor. The dashboard counts them and the lists filter by them."""
 
 from dataclasses import dataclass
 from typing import Any

@@ -31,7 +31,7 @@ def extend_dashboard_context(request: HttpRequest, context: dict[str, Any]) -> d
             ("Popular spots", PopularSpot.objects.count(), PopularSpot._meta),
             ("Magazine items", Article.objects.published().count(), Article._meta),
         ],
-        "attention": [(rule, count) for rule in ATTENTION_RULES if (count := rule.count_rows())],
+        "attention": [(rule, rule.count_rows()) for rule in ATTENTION_RULES],
         "recent_videos": published_videos.order_by("-published_at")[:RECENT_VIDEO_COUNT],
         "mood_labels": Mood.labels,
         "coverage": [

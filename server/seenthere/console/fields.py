@@ -3,10 +3,13 @@
 from typing import Any
 
 from django import forms
+from django.core.files.uploadedfile import UploadedFile
 
 from seenthere.catalog.models import Mood
 from seenthere.catalog.timestamps import format_timestamp, parse_timestamp
 from seenthere.catalog.youtube import parse_video_id
+
+MAX_IMAGE_MEGABYTES = 5
 
 
 class TimestampField(forms.Field):
@@ -29,6 +32,12 @@ class MoodsField(forms.MultipleChoiceField):
             widget=forms.CheckboxSelectMultiple({"class": "chips"}),
             error_messages={"required": "Choose at least one mood."},
         )
+
+
+def validate_image_size(image: "UploadedFile[bytes]") -> None:
+    """The app downloads an image as it was uploaded, often over mobile data."""
+    if image.size and image.size > MAX_IMAGE_MEGABYTES * 1024 * 1024:
+        raise forms.ValidationError(f"Choose an image of at most {MAX_IMAGE_MEGABYTES} MB.")
 
 
 def clean_video_link(link: str) -> str:

@@ -1,1 +1,1 @@
-"""Spreadsheet imports: `prepare_*_import` reads a file into an `ImportBatch`, which is then saved."""
+"""Spreadsheet imports. A file is read into an `ImportBatch`, which is previewed or saved."""

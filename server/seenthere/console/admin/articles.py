@@ -12,7 +12,12 @@ from django.views.decorators.clickjacking import xframe_options_sameorigin
 from unfold.admin import StackedInline
 from unfold.forms import PaginationInlineFormSet
 
-from seenthere.console.admin.base import DraftMixin, PrivateDeletionMixin, render_summary
+from seenthere.console.admin.base import (
+    ConsoleAdmin,
+    DraftMixin,
+    PrivateDeletionMixin,
+    render_summary,
+)
 from seenthere.console.attention import AttentionFilter
 from seenthere.magazine.models import Article, ArticleCard, ArticleKind
 from seenthere.magazine.views import render_article_page
@@ -39,6 +44,7 @@ class CardFormSet(PaginationInlineFormSet):
 class CardInline(StackedInline):
     model = ArticleCard
     formset = CardFormSet
+    formfield_overrides = ConsoleAdmin.formfield_overrides
     fields = ["image", "alt_text", "overline", "caption", "order"]
     ordering_field = "order"
     extra = 0

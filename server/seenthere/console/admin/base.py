@@ -1,15 +1,16 @@
-from collections.abc import Sequence
-from typing import Any
+from collections.abc import Mapping, Sequence
+from typing import Any, ClassVar
 
 from django.contrib import admin, messages
 from django.db import transaction
-from django.db.models import Model, QuerySet
+from django.db.models import Field, ImageField, Model, QuerySet
 from django.http import HttpRequest
 from django.template.loader import render_to_string
 from unfold.admin import ModelAdmin
 
 from seenthere.catalog.search import build_name_filter
 from seenthere.catalog.services import refresh_statistics
+from seenthere.console.fields import validate_image_size
 
 
 def render_summary(title: str, subtitle: str, **context: Any) -> str:
@@ -19,6 +20,9 @@ def render_summary(title: str, subtitle: str, **context: Any) -> str:
 
 
 class ConsoleAdmin(ModelAdmin):
+    formfield_overrides: ClassVar[Mapping[type[Field[Any, Any]], Mapping[str, Any]]] = {
+        ImageField: {"validators": [validate_image_size]}
+    }
     list_per_page = 50
     warn_unsaved_form = True
 

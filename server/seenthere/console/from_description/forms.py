@@ -83,7 +83,9 @@ class CandidateSearchForm(forms.Form):
 class ChapterForm(forms.Form):
     """One row of the review page. When it is ticked and valid, `cleaned_data` has a `place`."""
 
-    is_included = forms.BooleanField(label="Include", required=False)
+    is_included = forms.BooleanField(
+        required=False, widget=forms.CheckboxInput({"aria-label": "Include"})
+    )
     start_sec = TimestampField(label="Time", widget=forms.TextInput({"placeholder": "3:15"}))
     name = forms.CharField(max_length=MAX_NAME_LENGTH, required=False)
     address = forms.CharField(max_length=MAX_ADDRESS_LENGTH, required=False)

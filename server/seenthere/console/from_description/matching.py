@@ -37,7 +37,7 @@ class PlaceMatcher:
         ]
 
     def find_matches(self, name: str, address: str) -> list[Match]:
-        """Return the best matches, best first."""
+        """Return the best matches, best first. Weak ones are listed only if none is strong."""
         query = _Query(name)
         street_key = _get_street_key(address)
         scores: dict[UUID, float] = {}
@@ -47,7 +47,8 @@ class PlaceMatcher:
                 score += SAME_ADDRESS_SCORE
             if score >= max(MIN_LISTED_SCORE, scores.get(place_id, 0)):
                 scores[place_id] = score
-        place_ids = nlargest(MATCH_LIMIT, scores, key=scores.__getitem__)
+        strong_ids = [key for key, score in scores.items() if score >= MIN_CONFIDENT_SCORE]
+        place_ids = nlargest(MATCH_LIMIT, strong_ids or scores, key=scores.__getitem__)
         places = Place.objects.in_bulk(place_ids)
         return [Match(places[place_id], scores[place_id]) for place_id in place_ids]
 

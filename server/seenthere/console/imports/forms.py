@@ -2,6 +2,7 @@ from collections.abc import Sequence
 from typing import Any, ClassVar
 
 from django import forms
+from unfold.widgets import UnfoldAdminFileFieldWidget
 
 from seenthere.catalog.importing.batch import ImportBatch
 from seenthere.catalog.importing.columns import CATALOG_COLUMNS, PLACE_COLUMNS
@@ -18,7 +19,7 @@ class UploadForm(forms.Form):
     file = forms.FileField(
         label="Spreadsheet",
         help_text="CSV or XLSX, up to 20 MB and 100,000 rows.",
-        widget=forms.FileInput({"accept": ".csv,.tsv,.txt,.xlsx"}),
+        widget=UnfoldAdminFileFieldWidget({"accept": ".csv,.tsv,.txt,.xlsx"}),
     )
 
     def __init__(self, columns: Sequence[Column], *args: Any) -> None:
@@ -77,7 +78,7 @@ class ImportForm(forms.Form):
 
 class CatalogImportForm(ImportForm):
     title = "Import videos"
-    introduction = "One row for each place in a video. New videos are published, and missing regions are added."
+    introduction = "One row for each place in a video. New videos are published at once."
     permissions = ["catalog.add_video", "catalog.add_place", "catalog.add_region"]
     columns = CATALOG_COLUMNS
 

@@ -83,7 +83,7 @@ p > .link,
   color: var(--brand);
 }
 
-/* Pictures. The icon shows through when an image is missing or fails to load. */
+/* Pictures */
 
 .picture {
   position: relative;
@@ -115,7 +115,17 @@ p > .link,
   color: white;
 }
 
+/* Only a broken image renders a pseudo-element. It covers the browser's own icon. */
+.picture img::before {
+  position: absolute;
+  inset: 0;
+  display: grid;
+  place-items: center;
+  background: var(--brand-subtle);
+}
+
 .picture::before,
+.picture img::before,
 .pin::before {
   content: var(--icon) / '';
   font: 18px/1 'Material Symbols Outlined';

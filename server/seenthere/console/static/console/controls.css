@@ -103,18 +103,6 @@
   border-color: var(--destructive);
 }
 
-.field > input[type='file'] {
-  padding: 36px 24px;
-  border: 1px dashed var(--subtle-foreground);
-  cursor: pointer;
-}
-
-.field > ::file-selector-button {
-  margin-right: 12px;
-  color: var(--brand);
-  font-weight: 500;
-}
-
 .console-page :focus-visible {
   outline: 2px solid var(--brand);
   outline-offset: 1px;

@@ -61,6 +61,7 @@ function addChapter() {
   const html = document.querySelector('#chapter-template').innerHTML;
   chapterList.insertAdjacentHTML('beforeend', html.replaceAll('__prefix__', index));
   form.elements['chapters-TOTAL_FORMS'].value = index + 1;
+  getInput(chapterList.lastElementChild, 'is_included').checked = true;
   getInput(chapterList.lastElementChild, 'start_sec').focus();
   updateProgress();
 }

@@ -7,6 +7,8 @@ html:root {
   --text-xs: 13px;
   --font-weight-semibold: 500;
   --tracking-tight: 0;
+  --color-green-500: #4f6b3a;
+  --color-red-600: #9f1d35;
 
   --background: var(--color-base-50);
   --card: white;
@@ -16,8 +18,8 @@ html:root {
   --subtle-foreground: var(--color-base-500);
   --brand: var(--color-primary-600);
   --brand-subtle: var(--color-primary-100);
-  --positive: #4f6b3a;
-  --destructive: #9f1d35;
+  --positive: var(--color-green-500);
+  --destructive: var(--color-red-600);
 
   accent-color: var(--brand);
 }

@@ -30,11 +30,14 @@
         <ul class="rows">
           {% for rule, count in attention %}
             <li>
-              <a class="link" href="{{ rule.get_list_url }}">{{ rule.label }}</a>
-              <span class="badge badge-warning">{{ count|floatformat:"g" }}</span>
+              {% if count %}
+                <a class="link" href="{{ rule.get_list_url }}">{{ rule.label }}</a>
+                <span class="badge badge-warning">{{ count|floatformat:"g" }}</span>
+              {% else %}
+                <span class="muted">{{ rule.label }}</span>
+                <span class="badge badge-positive">None</span>
+              {% endif %}
             </li>
-          {% empty %}
-            <li class="muted">All clear. Drafts, removed videos and possible duplicates will show up here.</li>
           {% endfor %}
         </ul>
       </section>

@@ -1,6 +1,6 @@
 <li class="panel chapter" aria-label="{{ form.name.value|default:'New chapter' }}" data-field="{{ form.choice.html_name }}">
   <div class="chapter-fields">
-    <label class="chapter-toggle">{{ form.is_included }}<span class="sr-only">{{ form.is_included.label }}</span></label>
+    <label class="chapter-toggle">{{ form.is_included }}</label>
     {% include "console/field.html" with field=form.start_sec %}
     {% include "console/field.html" with field=form.name %}
     {% include "console/field.html" with field=form.address %}

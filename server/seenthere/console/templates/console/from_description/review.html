@@ -17,6 +17,7 @@
       <section class="panel stack review-details" aria-label="Video">
         {% include "console/picture.html" with url=details.thumbnail_url.value %}
         <a class="link" href="{{ watch_url }}" target="_blank" rel="noreferrer">Watch on YouTube</a>
+        <p class="muted">Places are matched in <strong>{{ region }}</strong>. For another region, go back and choose it.</p>
         {% for field in details.hidden_fields %}{{ field }}{{ field.errors }}{% endfor %}
         {% for field in details.visible_fields %}{% include "console/field.html" %}{% endfor %}
       </section>

@@ -61,5 +61,8 @@ def configure_logging(*, as_json: bool) -> dict[str, Any]:
             "django.request": {"level": "ERROR"},
             "uvicorn.access": {"handlers": [], "propagate": False},
             "uvicorn": {"handlers": [], "propagate": True},
+            # At INFO they log every packet, and so tokens. Without a level they add a handler.
+            "engineio.server": {"level": "ERROR"},
+            "socketio.server": {"level": "ERROR"},
         },
     }

@@ -44,7 +44,8 @@ def request_sign_in_code(*, email: str) -> None:
     # `argsrepr` is what the worker logs in place of the arguments.
     task = send_sign_in_code.s(email, code).set(argsrepr="[redacted]", expires=MAIL_TIMEOUT_SECONDS)
     try:
-        task.delay().get(timeout=MAIL_TIMEOUT_SECONDS)
+        # Celery's subtask check reads a process-wide flag, which concurrent eager tasks leave set.
+        task.delay().get(timeout=MAIL_TIMEOUT_SECONDS, disable_sync_subtasks=False)
     # The errors of the broker, the result backend and SMTP have no narrower base class.
     except Exception as error:
         logger.exception("sign_in_code_not_sent")

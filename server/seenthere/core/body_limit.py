@@ -3,7 +3,7 @@ from asgiref.typing import (
     ASGIReceiveCallable,
     ASGIReceiveEvent,
     ASGISendCallable,
-    HTTPScope,
+    Scope,
 )
 
 from seenthere.core.error_responses import build_error_response
@@ -23,8 +23,11 @@ class BodyLimitMiddleware:
         self.application = application
 
     async def __call__(
-        self, scope: HTTPScope, receive: ASGIReceiveCallable, send: ASGISendCallable
+        self, scope: Scope, receive: ASGIReceiveCallable, send: ASGISendCallable
     ) -> None:
+        if scope["type"] != "http":
+            await self.application(scope, receive, send)
+            return
         is_console = scope["path"].startswith("/admin/")
         max_bytes = MAX_CONSOLE_BODY_BYTES if is_console else MAX_API_BODY_BYTES
         declared_bytes = int(dict(scope["headers"]).get(b"content-length", 0))

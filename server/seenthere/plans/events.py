@@ -1,7 +1,7 @@
 """The Socket.IO server, and the events that plan writes publish through it."""
 
 import asyncio
-from collections.abc import Iterable
+from collections.abc import AsyncIterator, Iterable
 from enum import StrEnum
 from typing import Any
 from uuid import UUID
@@ -10,6 +10,9 @@ import socketio
 from asgiref.sync import async_to_sync
 from django.conf import settings
 from django.db import transaction
+from redis.asyncio import Redis
+from redis.asyncio.retry import Retry
+from redis.backoff import ConstantBackoff
 
 from seenthere.plans.models import Plan
 
@@ -47,6 +50,15 @@ class LocalManager(socketio.AsyncManager):  # type: ignore[misc]
 
 class RedisManager(socketio.AsyncRedisManager, LocalManager):  # type: ignore[misc]
     """Passes each event to the `LocalManager` of every server process."""
+
+    async def _listen(self) -> AsyncIterator[bytes]:
+        """Reconnect every second. The inherited backoff misses events for up to a minute."""
+        retry = Retry(ConstantBackoff(1), retries=-1)
+        client = Redis.from_url(self.redis_url, retry=retry, socket_keepalive=True)
+        async with client, client.pubsub(ignore_subscribe_messages=True) as subscription:
+            await subscription.subscribe(self.channel)
+            async for message in subscription.listen():
+                yield message["data"]
 
 
 socket_server = socketio.AsyncServer(

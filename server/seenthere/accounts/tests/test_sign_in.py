@@ -146,6 +146,13 @@ def test_concurrent_correct_codes_start_one_session():
     assert SessionToken.objects.count() == 1
 
 
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_requests_all_send_their_code():
+    requests = [partial(post_code_request, f"user{index}@example.com") for index in range(20)]
+
+    assert {response.status_code for response in run_concurrently(requests)} == {204}
+
+
 def test_requests_are_limited_per_email_across_addresses(settings):
     settings.RATE_LIMITS = {**settings.RATE_LIMITS, "request_code_per_email": "1/hour"}
     post_code_request(REMOTE_ADDR="192.0.2.1")

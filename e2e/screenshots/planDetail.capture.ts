@@ -26,7 +26,7 @@ async function seedSharedTrip(owner: Account) {
   const plan = await seedPlan(owner, { title: 'Jeju with the crew', ...dates, members });
   const moments = (await fetchVideos(owner, 'Jeju')).map(({ id, places }) => ({
     id,
-    ...places[1]!,
+    ...places[3]!,
   }));
   moments.sort((left, right) => right.place.lng - left.place.lng);
   for (const [index, { id, place, startSec }] of moments.entries()) {

@@ -8,12 +8,16 @@ import { Text } from '@/shared/ui/Text';
 import { TopBar } from '@/shared/ui/TopBar';
 import { useBottomPadding } from '@/shared/ui/useBottomPadding';
 
+const MAX_SHORT_NAME_LENGTH = 14;
+
 // Sized to be read from the front seat of a taxi.
 const nameStyle = { fontSize: 40, lineHeight: 52 };
+const longNameStyle = { fontSize: 30, lineHeight: 40 };
 const detailStyle = { fontSize: 26, lineHeight: 37 };
 
 export function DriverCardScreen({ route }: RootScreenProps<'DriverCard'>): ReactNode {
   const { place } = route.params;
+  const name = place.localName || place.name;
   const paddingBottom = useBottomPadding();
   return (
     <Screen>
@@ -37,9 +41,9 @@ export function DriverCardScreen({ route }: RootScreenProps<'DriverCard'>): Reac
                   role="heading"
                   variant="rowTitle"
                   lineBreakStrategyIOS="hangul-word"
-                  style={nameStyle}
+                  style={name.length > MAX_SHORT_NAME_LENGTH ? longNameStyle : nameStyle}
                 >
-                  {place.localName || place.name}
+                  {name}
                 </Text>
                 {place.localName !== '' && (
                   <Text variant="cardTitle" color="subtle-foreground">

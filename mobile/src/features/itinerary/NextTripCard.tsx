@@ -6,7 +6,6 @@ import { getPlanCover } from '@/features/plans/list/planCover';
 import { formatPlanDetails } from '@/features/plans/list/planDetails';
 import { formatCountdown, getTripStatus, sortPlans } from '@/features/plans/list/planSchedule';
 import type { Plan } from '@/shared/api/types';
-import { joinDetails } from '@/shared/format/text';
 import { usePlans } from '@/shared/sync/usePlans';
 import { Button } from '@/shared/ui/Button';
 import { Icon } from '@/shared/ui/Icon';
@@ -29,19 +28,18 @@ export function NextTripCard(): ReactNode {
   if (!plan || !countdown) return null;
 
   const isOngoing = getTripStatus(plan) === 'ongoing';
-  const overline = joinDetails(isOngoing ? 'On the trip' : 'Next trip', countdown);
   const details = (isOngoing && formatNextPlace(plan)) || formatPlanDetails(plan);
   return (
     <View className="mx-gutter gap-2.5 rounded-card border border-outline bg-card p-2.5">
       <Pressable
         role="button"
-        aria-label={`${overline}: ${plan.title}, ${details}`}
+        aria-label={`${isOngoing ? 'Current' : 'Next'} trip: ${plan.title}, ${countdown}, ${details}`}
         onPress={() => navigation.navigate('Plan', { planId: plan.id })}
         className="flex-row items-center gap-3 active:opacity-70"
       >
         <Picture source={getPlanCover(plan)} className="h-16 w-16 rounded-thumbnail" />
         <View className="flex-1">
-          <Text variant="overline">{overline}</Text>
+          <Text variant="overline">{countdown}</Text>
           <Text variant="cardTitle" numberOfLines={2}>
             {plan.title}
           </Text>

@@ -7,9 +7,9 @@ import { getThumbnailUrl } from '@/features/plans/detail/item/itemDetails';
 import { ItemSheet } from '@/features/plans/detail/item/ItemSheet';
 import { useItemActions } from '@/features/plans/detail/item/useItemActions';
 import { PlanLoader, type LoadedPlan } from '@/features/plans/detail/PlanLoader';
+import { PlanTitle } from '@/features/plans/detail/PlanTitle';
 import type { RootScreenProps } from '@/navigation/routes';
 import { EmptyState } from '@/shared/ui/EmptyState';
-import { Headline } from '@/shared/ui/Headline';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Screen } from '@/shared/ui/Screen';
 import { Skeleton, SkeletonGroup } from '@/shared/ui/Skeleton';
@@ -59,7 +59,7 @@ function DayGuide({
 
   const header = (
     <View className="gap-3 px-gutter pb-3">
-      <Headline overline={overline} title={plan.title} />
+      <PlanTitle overline={overline} title={plan.title} numberOfLines={2} />
       {nextStep && (
         <NextPlaceCard
           {...nextStep}

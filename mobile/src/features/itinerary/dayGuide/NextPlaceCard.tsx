@@ -16,6 +16,7 @@ import { Text } from '@/shared/ui/Text';
 import { formatDistance } from '../formatDistance';
 
 const PICTURE_TO_WINDOW_RATIO = 0.23;
+const PLACEHOLDER_HEIGHT = 72;
 
 interface NextPlaceCardProps {
   item: PlanItem;
@@ -42,7 +43,7 @@ export function NextPlaceCard({
       <Picture
         source={thumbnailUrl}
         placeholderIcon={categoryIcons[place.category]}
-        style={{ height: pictureHeight }}
+        style={{ height: thumbnailUrl ? pictureHeight : PLACEHOLDER_HEIGHT }}
       >
         {item.sourceVideoId !== null && (
           <Pressable

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { simplifyPins } from '@/features/plans/detail/map/simplifyPins';
 import { useServices } from '@/platform/services';
 import { formatCount, joinDetails } from '@/shared/format/text';
 import { categoryColors } from '@/shared/theme/tokens';
@@ -34,7 +35,12 @@ export function ProposalMap({ days }: { days: ProposedDay[] }): ReactNode {
   );
   return (
     <View aria-hidden className="h-44 overflow-hidden rounded-card border border-outline">
-      <MapView label="Proposed days" pins={pins} fittedPoints={pins} isInteractive={false} />
+      <MapView
+        label="Proposed days"
+        pins={simplifyPins(pins)}
+        fittedPoints={pins}
+        isInteractive={false}
+      />
     </View>
   );
 }

@@ -5,41 +5,29 @@ import { View } from 'react-native';
 import { getDayItems, isUsingDays } from '@/features/itinerary/days';
 import type { Plan } from '@/shared/api/types';
 import { Button } from '@/shared/ui/Button';
-import { EmptyState } from '@/shared/ui/EmptyState';
+
+import { EmptyPlanCard } from './EmptyPlanCard';
 
 export function PlanFooter({ plan, day }: { plan: Plan; day: number | undefined }): ReactNode {
   const navigation = useNavigation();
   const params = { planId: plan.id, day };
   const items = day === undefined ? plan.items : getDayItems(plan, day);
   return (
-    <>
-      {plan.items.length === 0 && (
-        <EmptyState
-          title="No places yet"
-          message="Tap a place in any video to add it here."
-          sceneNames={['noodleTable', 'craterSunrise', 'seasideCafe']}
-          action={{
-            label: 'Find videos',
-            icon: 'play',
-            onPress: () => navigation.navigate('Tabs', { screen: 'Search' }, { pop: true }),
-          }}
+    <View className="gap-2 px-gutter pt-1.5">
+      {plan.items.length === 0 && <EmptyPlanCard />}
+      <Button
+        label="Add a place by address"
+        icon="search"
+        variant="secondary"
+        onPress={() => navigation.navigate('AddPlace', params)}
+      />
+      {isUsingDays(plan) && items.length > 0 && (
+        <Button
+          label="Start day guide"
+          icon="compass-outline"
+          onPress={() => navigation.navigate('DayGuide', params)}
         />
       )}
-      <View className="gap-2 px-gutter pt-1.5">
-        <Button
-          label="Add a place by address"
-          icon="search"
-          variant="secondary"
-          onPress={() => navigation.navigate('AddPlace', params)}
-        />
-        {isUsingDays(plan) && items.length > 0 && (
-          <Button
-            label="Start day guide"
-            icon="compass-outline"
-            onPress={() => navigation.navigate('DayGuide', params)}
-          />
-        )}
-      </View>
-    </>
+    </View>
   );
 }

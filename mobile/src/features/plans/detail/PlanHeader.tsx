@@ -9,8 +9,7 @@ import { AvatarStack } from '@/shared/ui/Avatar';
 import { Button } from '@/shared/ui/Button';
 import { Text } from '@/shared/ui/Text';
 
-/** A longer title would take several lines of display type away from the list. */
-const MAX_DISPLAY_TITLE_LENGTH = 18;
+import { PlanTitle } from './PlanTitle';
 
 interface PlanHeaderProps {
   plan: Plan;
@@ -20,18 +19,14 @@ interface PlanHeaderProps {
 export function PlanHeader({ plan, onOpenMembers }: PlanHeaderProps): ReactNode {
   const shareInvite = useShareInvite();
   const { title, startDate, endDate } = plan;
+  const dates = (startDate ?? endDate) && formatDateRange(startDate, endDate);
   const memberCount = formatCount(plan.members.length, 'member');
   return (
     <View className="px-gutter pb-1">
-      <Text variant="overline">
-        {joinDetails(
-          (startDate ?? endDate) && formatDateRange(startDate, endDate),
-          formatCount(plan.items.length, 'place'),
-        )}
-      </Text>
-      <Text role="heading" variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}>
-        {title}
-      </Text>
+      <PlanTitle
+        overline={joinDetails(dates, formatCount(plan.items.length, 'place'))}
+        title={title}
+      />
       <View className="mt-1 flex-row flex-wrap items-center justify-between gap-x-2">
         <Pressable
           role="button"

@@ -6,7 +6,7 @@ import { device, network, server } from '@test/environment';
 import { createNewItem, FAKE_API_URL, jun, mina, places, videos } from '@test/fixtures';
 import { applyRemoteWrite, getRowNames, openItem, openSeededPlan } from '@test/planDetail';
 import { renderApp, restartApp } from '@test/renderApp';
-import { seedPlan } from '@test/seed';
+import { seedPlaces, seedPlan } from '@test/seed';
 import { getMap } from '@test/standIns';
 
 const { dongmunMarket, hamdeokBeach } = places;
@@ -103,6 +103,12 @@ describe('map', () => {
     await openSeededPlan({ items });
 
     expect(getMap().fittedPoints).toMatchObject(items.map(({ lat, lng }) => ({ lat, lng })));
+  });
+
+  it('draws a crowded plan as dots without numbers', async () => {
+    await openSeededPlan({ items: seedPlaces(31) });
+
+    expect(getMap().pins.map((pin) => pin.text)).toEqual(Array(31).fill(undefined));
   });
 
   it('moves to the user’s location on request', async () => {

@@ -11,6 +11,7 @@ import { categoryColors } from '@/shared/theme/tokens';
 
 import type { DayFilter } from '../dayFilter';
 import { MapLayout, type MapLayoutProps } from './MapLayout';
+import { simplifyPins } from './simplifyPins';
 
 interface PlanMapLayoutProps extends Omit<MapLayoutProps, 'renderMap'> {
   plan: Plan;
@@ -60,7 +61,7 @@ export function PlanMapLayout({
         <PlacesMap
           ref={mapRef}
           label="Plan map"
-          pins={pins}
+          pins={mapSize === 'header' ? simplifyPins(pins) : pins}
           fittedPoints={places.length > 0 ? places : allPlaces}
           route={typeof filter === 'number' ? places : undefined}
           insets={insets}

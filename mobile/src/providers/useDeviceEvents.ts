@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
@@ -12,24 +12,20 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 export function useDeviceEvents(dataLayer: DataLayer | undefined): void {
   useEffect(() => {
     if (!dataLayer) return;
-    const { connection, engine, store } = dataLayer;
-
-    const updateOnlineManager = (): void => onlineManager.setOnline(!store.getState().isOffline);
-    updateOnlineManager();
-    const unsubscribeStore = store.subscribe(updateOnlineManager);
+    const { connection, engine } = dataLayer;
 
     const unsubscribeNetInfo = NetInfo.addEventListener(({ isConnected }) => {
-      if (isConnected === false) connection.setIsReachable(false);
-      else connection.probeServer();
+      connection.setHasConnection(isConnected !== false);
     });
 
     const appStateSubscription = AppState.addEventListener('change', (status) => {
       focusManager.setFocused(status === 'active');
       if (status === 'active') void engine?.synchronize();
+      // Timers stop in the background, so a held write would wait until the app is next opened.
+      if (status === 'background') engine?.queue.releaseHeldWrites();
     });
 
     return () => {
-      unsubscribeStore();
       unsubscribeNetInfo();
       appStateSubscription.remove();
     };

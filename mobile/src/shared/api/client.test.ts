@@ -51,7 +51,7 @@ describe('a request', () => {
 });
 
 describe('the server', () => {
-  it('counts as unreachable while a request is slow', async () => {
+  it('counts as unreachable when a response is slow', async () => {
     jest.useFakeTimers();
     const { api, onReachabilityChange } = createTestClient();
     const endStall = network.stallRequests('GET /me');
@@ -60,7 +60,7 @@ describe('the server', () => {
     jest.useRealTimers();
     endStall();
     await call;
-    expect(onReachabilityChange.mock.calls).toEqual([[false], [true]]);
+    expect(onReachabilityChange.mock.calls).toEqual([[false]]);
   });
 
   it('counts as reachable when only its geocoder is down', async () => {

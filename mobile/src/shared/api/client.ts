@@ -30,10 +30,14 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
   const { apiUrl, fetch, token, onReachabilityChange, onUnauthorized, recordError } = options;
 
   async function sendMonitoredRequest(request: Request): Promise<Response> {
-    const slowTimerId = setTimeout(() => onReachabilityChange?.(false), SLOW_REQUEST_MS);
+    let isSlow = false;
+    const slowTimerId = setTimeout(() => {
+      isSlow = true;
+      onReachabilityChange?.(false);
+    }, SLOW_REQUEST_MS);
     try {
       const response = await sendRequest(fetch, request);
-      onReachabilityChange?.(true);
+      if (!isSlow) onReachabilityChange?.(true);
       return response;
     } finally {
       clearTimeout(slowTimerId);

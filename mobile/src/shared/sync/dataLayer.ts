@@ -44,7 +44,7 @@ export function createDataLayer(environment: DataEnvironment, session: Session |
     store,
     // `/health` also fails without Redis, which plan edits do not need.
     sendProbe: () => api.GET('/me'),
-    onReconnect: () => void engine?.synchronize(),
+    onRecovery: () => void engine?.synchronize(),
   });
   const api = createApiClient({
     ...environment,

@@ -157,8 +157,9 @@ describe('the Offline banner on a connected phone', () => {
 
   it('appears when the server is slow', async () => {
     installFakeTimers();
-    network.stallRequests('GET');
     await renderApp();
+    network.stallRequests('GET');
+    await setAppState('active');
     expect(screen.queryByText(OFFLINE_TEXT)).not.toBeOnTheScreen();
 
     await advanceTime(SLOW_REQUEST_MS);

@@ -8,6 +8,7 @@ import {
   pressButton,
   pressCard,
   pressControl,
+  setAppState,
 } from '@test/actions';
 import { network, server } from '@test/environment';
 import { createNewItem, jun, mina, places, videos } from '@test/fixtures';
@@ -64,6 +65,18 @@ it('sends the edits made offline once and in order, after a restart', async () =
     items: [{ placeId: places.haeundaeBeach.id }, { placeId: places.jagalchiMarket.id }],
   });
   expect(server.bookmarks.getBookmarks(mina)).toMatchObject([{ targetId: videos.busanOnFoot.id }]);
+});
+
+it('sends a removal that waits for Undo when the app enters the background', async () => {
+  const plan = seedPlan({ items: [beach] });
+  await renderApp();
+  await openPlan(plan);
+  await pressCard('Hamdeok Beach, added by');
+  await pressButton('Remove from plan');
+
+  await setAppState('background');
+
+  expect(server.plans.getPlan(mina, plan.id).items).toEqual([]);
 });
 
 describe('a place added to a friend’s plan', () => {

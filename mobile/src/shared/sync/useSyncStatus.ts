@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 
 import type { SyncState } from './store';
-import { getPlanWrites } from './writes';
+import { getPlanWrites, isSameTarget, type BookmarkTarget } from './writes';
 
 /** Returns whether the phone has no connection, or the server is slow or unreachable. */
 export function useIsOffline(): boolean {
@@ -28,4 +28,10 @@ export function usePlanSyncStatus(planId: string): PlanSyncStatus {
     hasPendingWrites: firstWriteType !== undefined,
     isCreationPending: firstWriteType === 'createPlan',
   };
+}
+
+export function useIsBookmarkPending(target: BookmarkTarget): boolean {
+  return useSelector((state: SyncState) =>
+    state.writes.some(({ write }) => write.type === 'addBookmark' && isSameTarget(write, target)),
+  );
 }

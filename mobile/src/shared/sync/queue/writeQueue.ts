@@ -49,6 +49,12 @@ export class WriteQueue {
     return true;
   }
 
+  releaseHeldWrites(): void {
+    for (const timerId of this.holdTimersByWriteId.values()) clearTimeout(timerId);
+    this.holdTimersByWriteId.clear();
+    this.sendReadyWrites();
+  }
+
   /**
    * Skips the backoff of the writes that failed for lack of a connection.
    * Resolves when every partition is empty, held or waiting to retry.

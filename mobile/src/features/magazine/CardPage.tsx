@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Animated, {
   Extrapolation,
   interpolate,
@@ -9,6 +9,7 @@ import Animated, {
 
 import type { ArticleCard } from '@/shared/api/types';
 import { Picture } from '@/shared/ui/Picture';
+import { PictureCaption } from '@/shared/ui/PictureCaption';
 import { Text } from '@/shared/ui/Text';
 
 export const CARD_INSET = 28;
@@ -50,15 +51,20 @@ export function CardPage({ card, index, isCurrent, scrollOffset }: CardPageProps
           altText={altText}
           // A card without text usually has words in its image, which cropping would cut off.
           contentFit={hasText ? 'cover' : 'contain'}
-          overlay={hasText ? 'scrim' : undefined}
-          className="flex-1 justify-end rounded-sheet px-5 pb-6"
+          className="flex-1 rounded-sheet pt-6"
         >
-          <Text variant="overline" color="white">
-            {overline}
-          </Text>
-          <Text variant={fitsDisplaySize ? 'display' : 'cardTitle'} color="white">
-            {caption}
-          </Text>
+          {hasText && (
+            <PictureCaption className="px-5 pb-6">
+              <ScrollView alwaysBounceVertical={false}>
+                <Text variant="overline" color="white">
+                  {overline}
+                </Text>
+                <Text variant={fitsDisplaySize ? 'display' : 'cardTitle'} color="white">
+                  {caption}
+                </Text>
+              </ScrollView>
+            </PictureCaption>
+          )}
         </Picture>
       </Animated.View>
     </View>

@@ -9,6 +9,7 @@ import { Chip, ChipRow } from '@/shared/ui/Chip';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { ErrorState } from '@/shared/ui/ErrorState';
 import { Headline } from '@/shared/ui/Headline';
+import { loadNextPage } from '@/shared/ui/loadNextPage';
 import { NextPageFooter } from '@/shared/ui/NextPageFooter';
 import { Screen } from '@/shared/ui/Screen';
 import { SkeletonGroup } from '@/shared/ui/Skeleton';
@@ -30,10 +31,6 @@ export function MagazineScreen({ navigation }: RootScreenProps<'Magazine'>): Rea
   const query = useArticles(selectedKind);
   const refreshControl = useRefreshControl(query.refetch);
   const paddingBottom = useBottomPadding();
-
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
-  }
 
   function renderPlaceholder(): ReactElement {
     if (query.isPending) {
@@ -108,7 +105,7 @@ export function MagazineScreen({ navigation }: RootScreenProps<'Magazine'>): Rea
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ flexGrow: 1, paddingBottom }}
         refreshControl={refreshControl}
-        onEndReached={loadNextPage}
+        onEndReached={() => loadNextPage(query)}
       />
     </Screen>
   );

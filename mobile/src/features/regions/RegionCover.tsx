@@ -6,6 +6,7 @@ import type { RegionBriefing } from '@/shared/api/types';
 import { formatCount, joinDetails } from '@/shared/format/text';
 import { applyOpacity, fixedColors } from '@/shared/theme/tokens';
 import { Picture } from '@/shared/ui/Picture';
+import { PictureCaption } from '@/shared/ui/PictureCaption';
 import { Text } from '@/shared/ui/Text';
 
 const MAX_HERO_NAME_LENGTH = 9;
@@ -20,9 +21,8 @@ export function RegionCover({ briefing, height }: RegionCoverProps): ReactNode {
   return (
     <Picture
       source={coverUrl}
-      overlay="scrim"
       placeholderIcon="map-outline"
-      className="justify-end px-gutter pb-5 pt-28"
+      className="pt-28"
       style={{ minHeight: height }}
     >
       {/* Keeps the light status bar legible over a pale sky. */}
@@ -31,20 +31,22 @@ export function RegionCover({ briefing, height }: RegionCoverProps): ReactNode {
         locations={[0, 0.3]}
         style={StyleSheet.absoluteFill}
       />
-      <Text variant="overline" color="white">
-        Region briefing
-      </Text>
-      <Text
-        role="heading"
-        variant={name.length <= MAX_HERO_NAME_LENGTH ? 'hero' : 'display'}
-        color="white"
-        numberOfLines={2}
-      >
-        {name}
-      </Text>
-      <Text color="white">
-        {joinDetails(formatCount(videoCount, 'video'), formatCount(placeCount, 'place'))}
-      </Text>
+      <PictureCaption className="px-gutter pb-4">
+        <Text variant="overline" color="white">
+          Region briefing
+        </Text>
+        <Text
+          role="heading"
+          variant={name.length <= MAX_HERO_NAME_LENGTH ? 'hero' : 'display'}
+          color="white"
+          numberOfLines={2}
+        >
+          {name}
+        </Text>
+        <Text color="white">
+          {joinDetails(formatCount(videoCount, 'video'), formatCount(placeCount, 'place'))}
+        </Text>
+      </PictureCaption>
     </Picture>
   );
 }

@@ -49,12 +49,12 @@ export function SlotOutcome({ ticket, isSpinning, error, onSpin }: SlotOutcomePr
   }
   return (
     <>
-      <View className="grow items-center justify-center gap-2 rounded-card border border-dashed border-outline p-3">
+      <View className="grow items-center justify-center rounded-card border border-dashed border-outline px-3 py-2">
         <SceneFan sceneNames={['palaceAutumn', 'craterSunrise', 'bridgeDusk']} />
         <Text variant="title" className="text-center">
           {isSpinning ? 'Printing your ticket…' : 'Where will you land?'}
         </Text>
-        <Text color="subtle-foreground" className="max-w-[260px] text-center">
+        <Text variant="secondary" className="max-w-[240px] text-center">
           One spin picks a region, a mood, a length and a video to match.
         </Text>
       </View>

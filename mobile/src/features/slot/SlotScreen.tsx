@@ -16,12 +16,12 @@ export function SlotScreen(): ReactNode {
   const { reels, ticket, isSpinning, error, spinReels, showTicket } = useSlot();
   const paddingBottom = useBottomPadding();
   const scrollViewRef = useRef<ScrollView>(null);
-  const [ticketOffset, setTicketOffset] = useState(0);
+  const [outcomeOffset, setOutcomeOffset] = useState(0);
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);
 
-  // On a small phone, most of a new ticket is below the visible area.
-  function scrollToTicket(): void {
-    if (ticket) scrollViewRef.current?.scrollTo({ y: ticketOffset });
+  // On a small phone, most of a ticket or an error is below the visible area.
+  function scrollToOutcome(): void {
+    if (ticket || error) scrollViewRef.current?.scrollTo({ y: outcomeOffset });
   }
 
   return (
@@ -36,12 +36,12 @@ export function SlotScreen(): ReactNode {
       </TopBar>
       <ScrollView
         ref={scrollViewRef}
-        onContentSizeChange={scrollToTicket}
+        onContentSizeChange={scrollToOutcome}
         contentContainerStyle={{ flexGrow: 1, paddingBottom }}
       >
         <View
           className="px-gutter"
-          onLayout={({ nativeEvent }) => setTicketOffset(nativeEvent.layout.height)}
+          onLayout={({ nativeEvent }) => setOutcomeOffset(nativeEvent.layout.height)}
         >
           <Headline overline="Trip slot" title="Leave it to" emphasis="luck." />
           <View className="mt-3 flex-row gap-2">

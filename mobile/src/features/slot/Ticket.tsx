@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { SlotResult } from '@/shared/api/types';
 import { formatDate } from '@/shared/format/dates';
@@ -10,10 +10,12 @@ import { ThemeProvider } from '@/shared/theme/ThemeProvider';
 import { Button } from '@/shared/ui/Button';
 import { ListRow } from '@/shared/ui/ListRow';
 import { Picture } from '@/shared/ui/Picture';
+import { PictureCaption } from '@/shared/ui/PictureCaption';
 import { Text } from '@/shared/ui/Text';
 
 import { StartPlanButton } from './StartPlanButton';
 
+const COVER_TO_WINDOW_RATIO = 0.2;
 const PERFORATION_DASH_COUNT = 26;
 
 function TicketField({ label, value }: { label: string; value: string }): ReactNode {
@@ -42,23 +44,25 @@ function Perforation(): ReactNode {
 
 export function Ticket({ result }: { result: SlotResult }): ReactNode {
   const navigation = useNavigation();
+  const coverHeight = useWindowDimensions().height * COVER_TO_WINDOW_RATIO;
   const { region, video } = result;
 
   return (
     <ThemeProvider scheme="light" className="overflow-hidden rounded-card">
       <Picture
         source={region.coverUrl}
-        overlay="scrim"
-        contentPosition="bottom"
         placeholderIcon="map-outline"
-        className="min-h-[164px] justify-end px-4 py-3"
+        className="pt-6"
+        style={{ minHeight: coverHeight }}
       >
-        <Text variant="overline" color="white">
-          Your ticket to
-        </Text>
-        <Text role="heading" variant="display" color="white" numberOfLines={2}>
-          {region.name}
-        </Text>
+        <PictureCaption className="px-4 pb-2.5">
+          <Text variant="overline" color="white">
+            Your ticket to
+          </Text>
+          <Text role="heading" variant="display" color="white" numberOfLines={2}>
+            {region.name}
+          </Text>
+        </PictureCaption>
       </Picture>
       <View className="bg-background">
         <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-1 px-4 pb-1 pt-3.5">

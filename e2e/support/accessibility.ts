@@ -19,13 +19,12 @@ export async function findSeriousViolations(page: Page): Promise<string[]> {
 /** Returns the name and size of each control that is smaller than the minimum touch target. */
 export function findSmallTouchTargets(page: Page): Promise<string[]> {
   const controls = page.locator('[role=button], [role=checkbox], [role=radio], [role=tab], input');
-  return controls
-    .filter({ visible: true })
-    .evaluateAll(
-      (elements: HTMLElement[], minSize) =>
-        elements
-          .filter((element) => Math.min(element.offsetWidth, element.offsetHeight) < minSize)
-          .map((element) => `${element.ariaLabel}: ${element.offsetWidth}×${element.offsetHeight}`),
-      MIN_TOUCH_TARGET,
-    );
+  return controls.filter({ visible: true }).evaluateAll(
+    (elements: HTMLElement[], minSize) =>
+      elements
+        .filter((element) => element.isConnected)
+        .filter((element) => Math.min(element.offsetWidth, element.offsetHeight) < minSize)
+        .map((element) => `${element.ariaLabel}: ${element.offsetWidth}×${element.offsetHeight}`),
+    MIN_TOUCH_TARGET,
+  );
 }

@@ -8,6 +8,7 @@ import { VideoCard } from '@/features/videos/VideoCard';
 import { getErrorMessage } from '@/shared/api/errorMessages';
 import type { Video } from '@/shared/api/types';
 import { ErrorState } from '@/shared/ui/ErrorState';
+import { loadNextPage } from '@/shared/ui/loadNextPage';
 import { NextPageFooter } from '@/shared/ui/NextPageFooter';
 import { useRefreshControl } from '@/shared/ui/useRefreshControl';
 
@@ -38,10 +39,6 @@ export function VideoResults({ filters, header, emptyState }: VideoResultsProps)
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filters.region]);
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
-  }
-
   function renderStatus(): ReactNode {
     if (query.isPending) return <ResultsSkeleton />;
     if (query.isLoadingError) {
@@ -68,7 +65,7 @@ export function VideoResults({ filters, header, emptyState }: VideoResultsProps)
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(query)}
     />
   );
 }

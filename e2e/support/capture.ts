@@ -6,7 +6,25 @@ import { findSeriousViolations, findSmallTouchTargets } from './accessibility';
 import { PROJECT_DIRECTORY } from './environment';
 import { expect, test } from './test';
 
-const ANIMATION_DURATION_MS = 600;
+const SETTLE_INTERVAL_MS = 300;
+
+function describeLayout(): string {
+  const elements = [...document.querySelectorAll('[role=dialog], [role=alert], [role=heading]')];
+  return JSON.stringify({
+    positions: elements.map((element) => Math.round(element.getBoundingClientRect().top)),
+    loadedImageCount: [...document.images].filter((image) => image.complete).length,
+  });
+}
+
+/** Waits until sheets and toasts have stopped moving and images have stopped arriving. */
+async function waitForStableLayout(page: Page): Promise<void> {
+  let previousLayout;
+  let layout = await page.evaluate(describeLayout);
+  while (layout !== previousLayout) {
+    await page.waitForTimeout(SETTLE_INTERVAL_MS);
+    [previousLayout, layout] = [layout, await page.evaluate(describeLayout)];
+  }
+}
 
 /** Imitates the phone's 200% text size, which the preview lacks, with the limits that `Text` sets. */
 function enlargeText(): void {
@@ -24,8 +42,11 @@ function enlargeText(): void {
 /** Saves `.local/screenshots/PROJECT/NAME.png`, and checks the accessibility of what it shows. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const { name: projectName, metadata } = test.info().project;
-  if (metadata.hasLargeText) await page.evaluate(enlargeText);
-  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await waitForStableLayout(page);
+  if (metadata.hasLargeText) {
+    await page.evaluate(enlargeText);
+    await waitForStableLayout(page);
+  }
   await page.screenshot({
     path: path.join(PROJECT_DIRECTORY, '.local/screenshots', projectName, `${name}.png`),
   });

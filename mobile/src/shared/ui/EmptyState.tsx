@@ -23,7 +23,7 @@ export function EmptyState({
       title={title}
       message={message}
     >
-      {action && <Button {...action} className="min-w-[150px]" />}
+      {action && <Button {...action} className="min-w-[150px] px-7" />}
     </StateMessage>
   );
 }

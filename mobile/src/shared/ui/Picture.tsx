@@ -40,9 +40,13 @@ export function Picture({
   children,
 }: PictureProps): ReactNode {
   const { colors } = useTheme();
+  // The icon stays clear of the text on a scrim.
+  const placeholderHeightClass = overlay === 'scrim' ? 'h-3/5' : 'h-full';
   return (
     <View className={`overflow-hidden bg-brand-subtle ${className}`} style={style}>
-      <View className="absolute inset-0 items-center justify-center">
+      <View
+        className={`absolute inset-x-0 top-0 items-center justify-center ${placeholderHeightClass}`}
+      >
         <Icon name={placeholderIcon} size={26} color="brand" />
       </View>
       {source ? (

@@ -1,5 +1,9 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { useTheme } from '@/shared/theme/ThemeProvider';
 import type { ColorToken } from '@/shared/theme/tokens';
@@ -11,15 +15,22 @@ const defaultColors: Partial<Record<TextVariant, ColorToken>> = {
   overline: 'brand',
 };
 
-// Kana, Han and Hangul fall back to the system font, whose glyphs are larger than the serif's.
 const CJK_PATTERN = /[\u3040-\u30ff\u4e00-\u9fff\uac00-\ud7af]/;
-const CJK_SERIF_SCALE = 0.8;
+const CJK_HEADLINE_SCALE = 0.8;
 
-function getFontSize(variant: TextVariant, content: ReactNode): number {
-  const { fontFamily, fontSize } = textStyles[variant];
-  const usesFallbackFont =
-    fontFamily === fontFamilies.serif && typeof content === 'string' && CJK_PATTERN.test(content);
-  return usesFallbackFont ? Math.round(fontSize * CJK_SERIF_SCALE) : fontSize;
+/**
+ * Kana, Han and Hangul fall back to the system's sans-serif font, whose glyphs are larger than the
+ * serif's. A headline that contains them is smaller, and its Latin letters and digits are sans-serif.
+ */
+function getVariantStyle(
+  variant: TextVariant,
+  content: ReactNode,
+): TextStyle & { fontSize: number } {
+  const style = textStyles[variant];
+  const hasCjk = typeof content === 'string' && CJK_PATTERN.test(content);
+  if (style.fontFamily !== fontFamilies.serif || !hasCjk) return style;
+  const fontSize = Math.round(style.fontSize * CJK_HEADLINE_SCALE);
+  return { ...style, fontFamily: fontFamilies.sansMedium, fontSize };
 }
 
 interface TextProps extends NativeTextProps {
@@ -30,14 +41,14 @@ interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', color, style, ...props }: TextProps): ReactNode {
   const { colors } = useTheme();
   const variantStyle = {
-    ...textStyles[variant],
-    fontSize: getFontSize(variant, props.children),
+    ...getVariantStyle(variant, props.children),
     color: colors[color ?? defaultColors[variant] ?? 'foreground'],
   };
   // As in both platforms' own type scales, text that is already large grows less.
   const maxFontSizeMultiplier = variantStyle.fontSize > 24 ? 1.5 : 2;
   return (
     <NativeText
+      lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[variantStyle, style]}
       {...props}

@@ -5,7 +5,7 @@ import { toDateString } from '@/shared/format/dates';
 import { getBody, signIn, type Account } from '../support/accounts';
 import { captureScreen } from '../support/capture';
 import { openPlan, openTab, openVideo, pressButton, pressCard } from '../support/navigation';
-import { failRequests, stallRequests } from '../support/network';
+import { stallRequests, stubResponse } from '../support/network';
 import { createFriends, LONG_KOREAN_TITLE, LONG_TITLE, selectPlanOption } from '../support/plans';
 import { fetchItems, JEJU_VIDEO_TITLE, seedPlan } from '../support/seed';
 import { expect, test } from '../support/test';
@@ -76,7 +76,7 @@ test('the first plan', async ({ page, account, context }) => {
 
   await page.getByRole('textbox', { name: 'Title' }).fill(LONG_KOREAN_TITLE);
   await context.setOffline(true);
-  await expect(page.getByText('You can create it now.')).toBeVisible();
+  await expect(page.getByText('once you’re back online')).toBeVisible();
   await captureScreen(page, 'create-plan-offline');
 
   await pressButton(page, 'Back');
@@ -84,14 +84,24 @@ test('the first plan', async ({ page, account, context }) => {
 });
 
 test('plans that do not load', async ({ page, account }) => {
-  await stallRequests(page, /^\/plans$/);
+  await stubResponse(page, /^\/plans$/, { status: 500, json: { code: 'unavailable' } });
   await signIn(page, account);
   await openTab(page, 'Plans');
-  await captureScreen(page, 'plans-loading');
-
-  await failRequests(page, /^\/plans$/);
   await expect(page.getByText('Couldn’t load your plans')).toBeVisible();
   await captureScreen(page, 'plans-error');
+
+  await openVideo(page, 'Jeju', JEJU_VIDEO_TITLE);
+  await pressButton(page, 'Add all');
+  await captureScreen(page, 'add-to-plan-error');
+
+  await stallRequests(page, /^\/plans$/);
+  await pressButton(page, 'Retry');
+  await captureScreen(page, 'add-to-plan-loading');
+
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Plans');
+  await captureScreen(page, 'plans-loading');
 });
 
 test('Rename and Delete', async ({ page, account }) => {

@@ -3,7 +3,7 @@ import { captureScreen } from '../support/capture';
 import { openTab, openVideo, pressButton, pressCard } from '../support/navigation';
 import { addToPlan, createFriends, LONG_KOREAN_TITLE } from '../support/plans';
 import { JEJU_VIDEO_TITLE, seedPlan } from '../support/seed';
-import { test } from '../support/test';
+import { expect, test } from '../support/test';
 
 test('Profile', async ({ page, account, context }) => {
   const members = await createFriends(3);
@@ -33,5 +33,6 @@ test('Profile', async ({ page, account, context }) => {
   await openTab(page, 'Home');
   await pressButton(page, 'Profile');
   await pressButton(page, 'Sign out');
+  await expect(page.getByText('Added to Busan weekend')).toBeHidden();
   await captureScreen(page, 'profile-sign-out-unsent');
 });

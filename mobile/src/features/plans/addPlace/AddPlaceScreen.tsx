@@ -27,13 +27,15 @@ function AddPlace({
 }: RootScreenProps<'AddPlace'> & { plan: Plan }): ReactNode {
   const { day } = route.params;
   const [text, setText] = useState('');
-  const search = useAddressSearch(text, plan.items.at(-1)?.place);
+  // Fixed at mount, so that a change to the plan does not restart the search.
+  const [origin] = useState(plan.items.at(-1)?.place);
+  const search = useAddressSearch(text, origin);
   const paddingBottom = useBottomPadding();
 
   const hasNoResults = search.status === 'loaded' && search.results.length === 0;
   const dropPinAction = {
     label: 'Drop a pin',
-    icon: 'pin-outline',
+    icon: 'location-outline',
     onPress: (): void => navigation.navigate('DropPin', { ...route.params, name: text.trim() }),
   } as const;
   return (

@@ -11,7 +11,7 @@ import {
   pressControl,
   runOutsideApp,
 } from '@test/actions';
-import { network, server } from '@test/environment';
+import { device, network, server } from '@test/environment';
 import { geocoderPlaces, mina, places } from '@test/fixtures';
 import { renderApp } from '@test/renderApp';
 import { seedPlan } from '@test/seed';
@@ -161,6 +161,14 @@ describe('Drop a pin', () => {
     await pressButton('Add to plan');
 
     expect(screen.getByRole('button', { name: 'Aunt’s farm, added by Mina' })).toBeOnTheScreen();
+  });
+
+  it('pins the user’s location', async () => {
+    device.location = point;
+    await openDropPin('Aunt’s farm');
+    await pressButton('Use my location');
+
+    expect(getMap().pins).toMatchObject([point]);
   });
 
   it('asks for a point', async () => {

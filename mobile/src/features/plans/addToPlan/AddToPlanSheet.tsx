@@ -19,7 +19,7 @@ import { RowsSkeleton } from '../RowsSkeleton';
 function NoPlansNotice(): ReactNode {
   return (
     <View className="mb-2 flex-row items-center gap-3 rounded-card border border-outline bg-card p-2.5">
-      <Picture source={scenes.lighthouseBeach} className="h-[78px] w-[78px] rounded-thumbnail" />
+      <Picture source={scenes.craterSunrise} className="h-[78px] w-[78px] rounded-thumbnail" />
       <View className="flex-1 gap-0.5">
         <Text variant="cardTitle">No plans yet</Text>
         <Text variant="secondary">Start one here, then add places from any video.</Text>

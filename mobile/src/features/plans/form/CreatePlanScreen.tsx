@@ -33,7 +33,7 @@ export function CreatePlanScreen(props: RootScreenProps<'CreatePlan'>): ReactNod
   const { planId, items, control, isAtPlanLimit, isSubmitting, discardSheet, submitForm } =
     useCreatePlan(props);
   const inviteHint = useIsOffline()
-    ? 'You can create it now. The invite link works once you’re back online.'
+    ? 'The invite link will work once you’re back online.'
     : 'Next, you’ll get a link to invite your friends.';
 
   const footer = (

@@ -108,6 +108,15 @@ describe('an invite link', () => {
     expect(screen.getByRole('button', { name: 'Plan options' })).toBeOnTheScreen();
   });
 
+  it('takes a member to the plan while offline', async () => {
+    const plan = seedPlan({ members: [jun] });
+    await renderApp({ user: jun });
+    await goOffline();
+    await openLink(getLink(plan));
+
+    expect(screen.getByRole('button', { name: 'Plan options' })).toBeOnTheScreen();
+  });
+
   it('has expired for a third user after the owner resets it', async () => {
     const plan = seedPlan({ members: [jun] });
     await renderApp();

@@ -2,11 +2,12 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { hasErrorCode } from '@/shared/api/apiError';
+import { hasErrorCode, isConnectionError } from '@/shared/api/apiError';
 import { getData } from '@/shared/api/client';
 import type { InvitePreview } from '@/shared/api/types';
 import { useApi } from '@/shared/api/useApi';
 import { usePlanCache } from '@/shared/sync/usePlanCache';
+import { usePlans } from '@/shared/sync/usePlans';
 
 import { clearPendingInviteCode } from './pendingInvite';
 
@@ -29,6 +30,7 @@ export function useJoinPlan(code: string): JoinState {
   const api = useApi();
   const navigation = useNavigation();
   const { storePlan } = usePlanCache();
+  const cachedPlan = usePlans().data?.find((plan) => plan.inviteCode === code);
   const params = { path: { code } };
 
   const lookup = useQuery({
@@ -47,7 +49,9 @@ export function useJoinPlan(code: string): JoinState {
     onSuccess: (plan) => storePlan(plan),
   });
   const { data: invite, error: lookupError } = lookup;
-  const joinedPlanId = invite?.isMember ? invite.planId : joinedPlan?.id;
+  // Without a connection, the cached plans still show that the user is a member.
+  const memberPlan = isConnectionError(lookupError) ? cachedPlan : joinedPlan;
+  const joinedPlanId = invite?.isMember ? invite.planId : memberPlan?.id;
 
   useEffect(
     () => navigation.addListener('beforeRemove', () => void clearPendingInviteCode()),

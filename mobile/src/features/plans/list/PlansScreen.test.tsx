@@ -21,7 +21,7 @@ it('shows a plan’s title, dates, place count and members', async () => {
   });
   await openPlans();
 
-  const name = 'Jeju with the crew, Apr 9 – 12, 1 place, 2 members';
+  const name = 'Jeju with the crew, Apr 9 – 12 · 1 place, 2 members';
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
 });
 

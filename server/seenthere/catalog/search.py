@@ -19,6 +19,11 @@ def normalize_name(text: str) -> str:
     return "".join(character for character in decomposed if character.isalnum())
 
 
+def build_search_text(names: list[str]) -> str:
+    """Return the normalized `names`, with a space on both sides of each."""
+    return f" {' '.join(normalize_name(name) for name in names if name)} "
+
+
 def build_name_filter(text: str) -> Q:
     """Match rows whose `search_text` contains `text`; text without letters or digits matches none.
 
@@ -40,13 +45,12 @@ def build_name_prefix_filter(text: str) -> Q:
 
 
 class SearchTextField(models.TextField[str, str]):
-    """Stores the model's `get_search_names()`, normalized, with a space on both sides of each.
+    """Stores the search text of the model's `get_search_names()`.
 
     Like `auto_now`, it is set by `save()` and `bulk_create()`, but not by `update()`.
     """
 
     def pre_save(self, model_instance: Any, add: bool) -> str:
-        keys = [normalize_name(name) for name in model_instance.get_search_names() if name]
-        search_text = f" {' '.join(keys)} "
+        search_text = build_search_text(model_instance.get_search_names())
         setattr(model_instance, self.attname, search_text)
         return search_text

@@ -3,7 +3,7 @@ from dataclasses import dataclass
 
 from django.db.models import Exists, OuterRef, Prefetch, QuerySet
 
-from seenthere.catalog.models import Place, Region, Video, VideoPlace
+from seenthere.catalog.models import Place, PopularSpot, Region, Video, VideoPlace
 from seenthere.catalog.search import build_name_filter, build_name_prefix_filter
 
 BRIEFING_VIDEO_LIMIT = 10
@@ -54,6 +54,12 @@ def get_popular_videos(region: Region) -> QuerySet[Video]:
 
 def get_attractions(region: Region) -> QuerySet[Place]:
     return region.places.in_catalog().order_by_popularity()[:BRIEFING_ATTRACTION_LIMIT]
+
+
+def get_popular_spots() -> QuerySet[Place]:
+    # A subquery runs for one page of rows, whereas a join would read the whole viewport's.
+    updated_at = PopularSpot.objects.filter(place=OuterRef("pk")).values("updated_at")
+    return Place.objects.filter(spot_score__isnull=False).annotate(spot_updated_at=updated_at)
 
 
 def get_appearances(place: Place) -> QuerySet[VideoPlace]:

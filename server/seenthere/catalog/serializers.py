@@ -103,7 +103,7 @@ class PlaceDetailSerializer(PlaceSerializer):
 class PopularSpotSerializer(serializers.Serializer[Place]):
     place_id = serializers.UUIDField(source="id")
     score = serializers.IntegerField(source="spot_score")
-    updated_at = serializers.DateTimeField(source="spot.updated_at")
+    updated_at = serializers.DateTimeField(source="spot_updated_at")
     place = PlaceSummarySerializer(source="*")
 
 

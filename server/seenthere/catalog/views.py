@@ -23,7 +23,7 @@ class RegionPagination(CursorPagination):
 class PopularSpotPagination(CursorPagination):
     ordering = "-spot_score"
     # More pins than a phone shows unclustered, so the first page already fills the map.
-    page_size = 250
+    page_size = 120
 
 
 class VideoListView(generics.ListAPIView[Video]):
@@ -64,9 +64,7 @@ class RegionBriefingView(generics.RetrieveAPIView[Region]):
 class PopularSpotListView(generics.ListAPIView[Place]):
     """List the popular spots in a viewport, highest score first."""
 
-    queryset = Place.objects.filter(spot_score__isnull=False, spot__isnull=False).select_related(
-        "spot"
-    )
+    queryset = selectors.get_popular_spots()
     serializer_class = serializers.PopularSpotSerializer
     filterset_class = PopularSpotFilterSet
     pagination_class = PopularSpotPagination

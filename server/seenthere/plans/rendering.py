@@ -6,10 +6,10 @@ from django.core.cache import caches
 from django.db import transaction
 from django.http import HttpResponse
 from django.utils.http import parse_etags
-from djangorestframework_camel_case.render import CamelCaseJSONRenderer
 from rest_framework.request import Request
 
 from seenthere.accounts.authentication import get_request_user
+from seenthere.core.renderers import CamelCaseJSONRenderer
 from seenthere.plans.models import Plan
 from seenthere.plans.selectors import get_plan_revision, prefetch_plan_content
 from seenthere.plans.serializers.responses import PlanSerializer

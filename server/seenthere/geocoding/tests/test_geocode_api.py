@@ -109,7 +109,7 @@ def test_search_text_cannot_add_a_geocoder_parameter(api_client, photon):
         (200, "[]"),
         (200, "{}"),
         (200, '{"features": [{"properties": null}]}'),
-        (200, '{"features": [{"properties": {}, "geometry": {"coordinates": [1, 999]}}]}'),
+        (200, '{"features": [{"properties": {}, "geometry": {"coordinates": [1, "north"]}}]}'),
     ],
 )
 def test_unusable_response_is_reported_as_unavailable(api_client, photon, status, body):

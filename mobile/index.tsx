@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
 
 import { App } from '@/App';
 import { crashlyticsReporter } from '@/platform/crashlyticsReporter';
@@ -8,8 +9,7 @@ import type { Services } from '@/platform/services';
 
 const services: Services = {
   ...deviceServices,
-  // app.config.ts stops the build when the variable is not set.
-  ...createNetworkServices(process.env.EXPO_PUBLIC_API_URL as string),
+  ...createNetworkServices(Constants.expoConfig?.extra?.apiUrl),
   crashReporter: crashlyticsReporter,
 };
 

@@ -1,3 +1,5 @@
+import './textInputShim';
+
 import { App } from '@/App';
 import type { NetworkServices } from '@/platform/networkServices';
 import type { Services, TokenStore } from '@/platform/services';

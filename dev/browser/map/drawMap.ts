@@ -13,7 +13,8 @@ export const mapColors = {
 };
 
 const KM_PER_DEGREE = 111;
-const CLIP_MARGIN = 400;
+const MAX_COAST_WIDTH = 400;
+const SHORE_WIDTH = 10;
 /** The outlines are accurate to about this distance, so wider land keeps coastal places ashore. */
 const COAST_TOLERANCE_KM = 0.6;
 const RIVER_WIDTH_KM = 0.8;
@@ -43,19 +44,19 @@ function strokePath(context: Context, color: string, width: number): void {
 function drawLand(context: Context, { camera, size, scheme, land }: MapScene): void {
   if (!land) return;
   const colors = mapColors[scheme];
-  const extent = Math.max(size.width, size.height) / 2 + CLIP_MARGIN;
+  const coastWidth = Math.min(2 * COAST_TOLERANCE_KM * getPointsPerKm(camera), MAX_COAST_WIDTH);
+  const extent = Math.max(size.width, size.height) / 2 + coastWidth + SHORE_WIDTH;
   const projection = createProjection(camera).clipExtent([
     [-extent, -extent],
     [extent, extent],
   ]);
   const tracePath = geoPath(projection, context);
-  const coastWidth = Math.min(2 * COAST_TOLERANCE_KM * getPointsPerKm(camera), CLIP_MARGIN);
 
   context.beginPath();
   tracePath(
     getVisibleLand(land, getVisibleBounds(camera, { width: 2 * extent, height: 2 * extent })),
   );
-  strokePath(context, colors.shore, coastWidth + 10);
+  strokePath(context, colors.shore, coastWidth + SHORE_WIDTH);
   strokePath(context, colors.land, coastWidth);
   context.fillStyle = colors.land;
   context.fill();

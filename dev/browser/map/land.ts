@@ -19,7 +19,7 @@ export interface Land {
 }
 
 /** A wider view has too many detailed vertices to draw on every frame. */
-const MAX_DETAILED_SPAN = 25;
+const MAX_DETAILED_SPAN = 45;
 
 function getRingBounds(ring: Position[]): Bounds {
   return ring.reduce<Bounds>(

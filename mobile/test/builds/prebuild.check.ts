@@ -10,7 +10,7 @@ const FIREBASE_PLIST =
   '<plist version="1.0"><dict><key>PROJECT_ID</key><string>seenthere-test</string></dict></plist>';
 
 /** Generates the native projects in a copy of the app, and returns the copy's directory. */
-async function runPrebuild(env: Record<string, string> = {}): Promise<string> {
+async function runPrebuild(env: Record<string, undefined> = {}): Promise<string> {
   const directory = createTemporaryDirectory();
   for (const entry of ['app.config.ts', 'assets', 'package.json', 'src']) {
     cpSync(path.join(MOBILE_DIRECTORY, entry), path.join(directory, entry), { recursive: true });
@@ -106,6 +106,6 @@ for (const [name, expectedError] of [
   ['GOOGLE_SERVICES_PLIST', /GoogleService-Info\.plist is not defined/],
 ] as const) {
   it(`refuses to generate the projects without ${name}`, async () => {
-    await assert.rejects(runPrebuild({ [name]: '' }), expectedError);
+    await assert.rejects(runPrebuild({ [name]: undefined }), expectedError);
   });
 }

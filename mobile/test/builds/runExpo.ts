@@ -16,7 +16,7 @@ export function createTemporaryDirectory(): string {
 /** Runs the Expo CLI. On failure it rejects with an error whose message includes stderr. */
 export async function runExpo(
   args: string[],
-  { cwd = MOBILE_DIRECTORY, env }: { cwd?: string; env?: Record<string, string> } = {},
+  { cwd = MOBILE_DIRECTORY, env }: { cwd?: string; env?: Record<string, string | undefined> } = {},
 ): Promise<void> {
   await promisify(execFile)(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     cwd,

@@ -40,27 +40,34 @@ function RelatedVideoRow({ video, startSec }: PlaceAppearance): ReactNode {
   );
 }
 
+interface RelatedVideosProps {
+  appearances: PlaceAppearance[];
+  /** A control that shares the last row with the expand button. */
+  action?: ReactNode;
+}
+
 /** The videos in which a place appears. All but the first are collapsed at first. */
-export function RelatedVideos({ appearances }: { appearances: PlaceAppearance[] }): ReactNode {
+export function RelatedVideos({ appearances, action }: RelatedVideosProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleAppearances = isExpanded ? appearances : appearances.slice(0, 1);
   const hiddenCount = appearances.length - visibleAppearances.length;
 
-  if (appearances.length === 0) return <Text variant="secondary">Not in any video yet.</Text>;
   return (
     <View className="gap-2.5">
+      {appearances.length === 0 && <Text variant="secondary">Not in any video yet.</Text>}
       {visibleAppearances.map((appearance) => (
         <RelatedVideoRow key={`${appearance.video.id}:${appearance.startSec}`} {...appearance} />
       ))}
-      {hiddenCount > 0 && (
-        <View className="-my-2.5 items-start">
+      <View className="-mb-2 -mt-2.5 min-h-2 flex-row flex-wrap justify-between gap-x-3">
+        {hiddenCount > 0 && (
           <TextButton
             icon="chevron-down"
             label={formatCount(hiddenCount, 'more video')}
             onPress={() => setIsExpanded(true)}
           />
-        </View>
-      )}
+        )}
+        {action}
+      </View>
     </View>
   );
 }

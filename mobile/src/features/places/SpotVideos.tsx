@@ -9,10 +9,16 @@ import { TextButton } from '@/shared/ui/TextButton';
 import { usePlaceDetail } from './queries';
 import { RelatedVideos, THUMBNAIL_CLASS } from './RelatedVideos';
 
+interface SpotVideosProps {
+  placeId: string;
+  /** A control that follows the loaded videos. */
+  action?: ReactNode;
+}
+
 /** The related videos of a spot card, with their loading and error states. */
-export function SpotVideos({ placeId }: { placeId: string }): ReactNode {
+export function SpotVideos({ placeId, action }: SpotVideosProps): ReactNode {
   const { data: place, error, refetch } = usePlaceDetail(placeId);
-  if (place) return <RelatedVideos appearances={place.videos} />;
+  if (place) return <RelatedVideos appearances={place.videos} action={action} />;
   if (error) {
     return (
       <View className="min-h-16 flex-row items-center gap-3 rounded-thumbnail bg-subtle px-3.5 py-2">

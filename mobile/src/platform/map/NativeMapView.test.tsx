@@ -153,6 +153,14 @@ describe('marker', () => {
     expect(onPinPress).toHaveBeenCalledWith('market');
   });
 
+  it('does not render again for an equal pin', async () => {
+    await renderReadyMap();
+    const previousProps = getMarker().props;
+    await screen.rerender(createMap({ pins: [{ ...pin }] }));
+
+    expect(getMarker().props).toBe(previousProps);
+  });
+
   it('stops tracking its view once it is drawn', async () => {
     await renderReadyMap();
     await act(() => jest.runOnlyPendingTimers());

@@ -1,5 +1,6 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { Marker } from 'react-native-maps';
+import { shallowEqual } from 'react-redux';
 
 import { toCoordinate } from './conversions';
 import { PinView } from './PinView';
@@ -17,7 +18,7 @@ interface PinMarkerProps {
  * Android draws a marker from a bitmap of its view. Tracking renews that bitmap continuously,
  * so it runs only from a change of appearance until the view has been drawn.
  */
-export function PinMarker({ pin, onPress }: PinMarkerProps): ReactNode {
+function TrackedMarker({ pin, onPress }: PinMarkerProps): ReactNode {
   const appearance = [pin.color, pin.icon, pin.text, pin.size, pin.isSelected].join();
   const [drawnAppearance, setDrawnAppearance] = useState<string>();
 
@@ -42,3 +43,9 @@ export function PinMarker({ pin, onPress }: PinMarkerProps): ReactNode {
     </Marker>
   );
 }
+
+/** Compares `pin` by value, because a change to one pin recreates them all. */
+export const PinMarker = memo(
+  TrackedMarker,
+  (previous, next) => shallowEqual(previous.pin, next.pin) && previous.onPress === next.onPress,
+);

@@ -9,14 +9,15 @@ import type { MapPin } from './types';
 
 const DEFAULT_DIAMETER = 28;
 const SELECTED_DIAMETER_INCREASE = 12;
-/** Android clips a marker to its view, so the view includes the shadow. */
+/** Android clips a marker to its view, so the view includes the shadow and the badge. */
 const SHADOW_MARGIN = 5;
 const boxShadow = `0 1px 4px ${applyOpacity(fixedColors.scrim, 0.35)}`;
 
 export function PinView({ pin }: { pin: MapPin }): ReactNode {
-  const { color, icon, text, isSelected, size = DEFAULT_DIAMETER } = pin;
+  const { badge, color, icon, text, isSelected, size = DEFAULT_DIAMETER } = pin;
   const diameter = isSelected ? size + SELECTED_DIAMETER_INCREASE : size;
   const frameSize = Math.max(diameter + 2 * SHADOW_MARGIN, MIN_TOUCH_TARGET);
+  const badgeInset = (frameSize - diameter) / 2 - SHADOW_MARGIN;
   return (
     <View
       collapsable={false}
@@ -39,6 +40,16 @@ export function PinView({ pin }: { pin: MapPin }): ReactNode {
           </Text>
         )}
       </View>
+      {badge ? (
+        <View
+          className="absolute h-[18px] justify-center rounded-full bg-white px-1"
+          style={{ top: badgeInset, right: badgeInset, boxShadow }}
+        >
+          <Text variant="caption" color="scrim" allowFontScaling={false} style={{ fontSize: 11 }}>
+            {badge}
+          </Text>
+        </View>
+      ) : null}
     </View>
   );
 }

@@ -12,6 +12,8 @@ export interface MapPin extends LatLng {
   size?: number;
   text?: string;
   icon?: IconName;
+  /** A short count at the upper right. */
+  badge?: string;
   isSelected?: boolean;
 }
 

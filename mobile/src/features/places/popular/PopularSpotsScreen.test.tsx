@@ -30,7 +30,7 @@ async function renderSpots() {
 
 async function renderSpotCard() {
   await renderSpots();
-  await pressButton('Seongsan Ilchulbong, Sight');
+  await pressCard('Seongsan Ilchulbong');
 }
 
 const getPin = ({ id }: { id: string }) => getMap().pins.find((pin) => pin.id === id);
@@ -64,10 +64,18 @@ describe('pins', () => {
     expect(network.getRequests(SPOTS_REQUEST)).toHaveLength(1);
   });
 
-  it('separate when their cluster is pressed', async () => {
+  it('merge into the pin with the highest score where they would overlap', async () => {
     await renderSpots();
     await pressControl('radio', 'Food');
-    await pressButton('2 spots, zoom in');
+
+    expect(getMap().pins).toMatchObject([{ id: places.dongmunMarket.id, badge: '+1' }]);
+  });
+
+  it('separate after zooming to a cluster', async () => {
+    await renderSpots();
+    await pressControl('radio', 'Food');
+    await pressButton('Dongmun Market, Food, and 1 nearby');
+    await pressButton('Zoom to 1 nearby');
     await moveMap(device.cameraFits[0]!);
 
     expect(screen.getAllByRole('button', { name: /, Food$/ })).toHaveLength(2);

@@ -1,24 +1,28 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { PlaceSummary } from '@/shared/api/types';
 import { categoryLabels } from '@/shared/format/labels';
 import { joinDetails } from '@/shared/format/text';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Text } from '@/shared/ui/Text';
+import { TextButton } from '@/shared/ui/TextButton';
 
 import { usePlaceDetail } from '../queries';
 import { SpotActions } from '../SpotActions';
 import { formatSpotOverline } from '../spotText';
 import { SpotVideos } from '../SpotVideos';
 import { MapCard } from './MapCard';
+import type { SpotCluster } from './spotClusters';
 
 interface SpotCardProps {
-  place: PlaceSummary;
+  cluster: SpotCluster;
+  onShowNearby: () => void;
   onClose: () => void;
 }
 
-export function SpotCard({ place, onClose }: SpotCardProps): ReactNode {
+export function SpotCard({ cluster, onShowNearby, onClose }: SpotCardProps): ReactNode {
+  const { place } = cluster.spot;
+  const nearbyCount = cluster.nearbySpots.length;
   const { data: detail } = usePlaceDetail(place.id);
   const subtitle = joinDetails(place.localName, place.address);
   return (
@@ -45,7 +49,19 @@ export function SpotCard({ place, onClose }: SpotCardProps): ReactNode {
           className="-mr-3 -mt-3"
         />
       </View>
-      <SpotVideos placeId={place.id} />
+      <SpotVideos
+        placeId={place.id}
+        action={
+          nearbyCount > 0 && (
+            <TextButton
+              icon="scan-outline"
+              label={`${nearbyCount} nearby`}
+              aria-label={`Zoom to ${nearbyCount} nearby`}
+              onPress={onShowNearby}
+            />
+          )
+        }
+      />
     </MapCard>
   );
 }

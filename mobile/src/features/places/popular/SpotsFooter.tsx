@@ -21,13 +21,14 @@ export function SpotsFooter({
   onShowTopRegion,
 }: SpotsFooterProps): ReactNode {
   const navigation = useNavigation();
-  const { selectedSpot, category, error } = spotMap;
+  const { selectedCluster, category, error } = spotMap;
 
-  if (selectedSpot) {
+  if (selectedCluster) {
     return (
       <SpotCard
-        key={selectedSpot.placeId}
-        place={selectedSpot.place}
+        key={selectedCluster.spot.placeId}
+        cluster={selectedCluster}
+        onShowNearby={spotMap.zoomToSelection}
         onClose={spotMap.clearSelection}
       />
     );

@@ -9,13 +9,15 @@ import { containsPoint } from '@/shared/geo/viewport';
 import { usePopularSpots } from '../queries';
 import { useUserLocation } from '../useUserLocation';
 import { getRequestBounds } from './requestBounds';
-import { clusterSpots, createSpotPin, getZoom } from './spotPins';
+import { clusterSpots, getClusterScale, type SpotCluster } from './spotClusters';
+import { createSpotPin } from './spotPin';
 
 export interface SpotMap {
   mapProps: Pick<MapViewProps, 'pins' | 'onPinPress' | 'onPress' | 'onBoundsChange'>;
   category: Category | undefined;
   selectCategory: (category: Category | undefined) => void;
-  selectedSpot: PopularSpot | undefined;
+  selectedCluster: SpotCluster | undefined;
+  zoomToSelection: () => void;
   clearSelection: () => void;
   isLoading: boolean;
   isViewportEmpty: boolean;
@@ -36,21 +38,25 @@ export function useSpotMap(mapRef: RefObject<MapViewHandle | null>): SpotMap {
 
   const spots = query.data?.results ?? [];
   // The selected spot keeps its own pin at every zoom.
-  const otherSpots = spots.filter((spot) => spot.placeId !== selectedSpot?.placeId);
-  const otherPins = clusterSpots(otherSpots, viewport ? getZoom(viewport, width) : 0);
-  const pins = selectedSpot
-    ? [...otherPins, { ...createSpotPin(selectedSpot), isSelected: true }]
-    : otherPins;
+  const orderedSpots = selectedSpot
+    ? [selectedSpot, ...spots.filter(({ placeId }) => placeId !== selectedSpot.placeId)]
+    : spots;
+  const clusters = viewport ? clusterSpots(orderedSpots, getClusterScale(viewport, width)) : [];
+  const selectedCluster = clusters.find(({ spot }) => spot === selectedSpot);
+  const pins = clusters.map((cluster) => ({
+    ...createSpotPin(cluster),
+    isSelected: cluster === selectedCluster,
+  }));
 
   function clearSelection(): void {
     setSelectedSpot(undefined);
   }
 
-  function handlePinPress(pinId: string): void {
-    const pin = otherPins.find(({ id }) => id === pinId);
-    if (!pin) return;
-    if (pin.places.length > 1) mapRef.current?.fitPoints(pin.places);
-    else setSelectedSpot(spots.find((spot) => spot.placeId === pinId));
+  function zoomToSelection(): void {
+    if (!selectedCluster) return;
+    const { spot, nearbySpots } = selectedCluster;
+    mapRef.current?.fitPoints([spot, ...nearbySpots].map(({ place }) => place));
+    clearSelection();
   }
 
   const hasVisibleSpot =
@@ -59,7 +65,7 @@ export function useSpotMap(mapRef: RefObject<MapViewHandle | null>): SpotMap {
   return {
     mapProps: {
       pins,
-      onPinPress: handlePinPress,
+      onPinPress: (pinId) => setSelectedSpot(orderedSpots.find(({ placeId }) => placeId === pinId)),
       onPress: clearSelection,
       onBoundsChange: setViewport,
     },
@@ -68,7 +74,8 @@ export function useSpotMap(mapRef: RefObject<MapViewHandle | null>): SpotMap {
       setCategory(nextCategory);
       clearSelection();
     },
-    selectedSpot,
+    selectedCluster,
+    zoomToSelection,
     clearSelection,
     isLoading: isAwaitingSpots && !hasVisibleSpot,
     isViewportEmpty: !isAwaitingSpots && !hasVisibleSpot && query.data?.next === null,

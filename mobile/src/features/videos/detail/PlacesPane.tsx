@@ -3,6 +3,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { usePlannedPlaceIds } from '@/features/plans/addToPlan/usePlannedPlaceIds';
 import type { Video } from '@/shared/api/types';
+import { formatTimestamp } from '@/shared/format/text';
 import { TextButton } from '@/shared/ui/TextButton';
 import { useBottomPadding } from '@/shared/ui/useBottomPadding';
 
@@ -46,6 +47,7 @@ export function PlacesPane({
   );
 
   const hasHeading = view === 'timeline' || height / fontScale >= MIN_HEIGHT_FOR_MAP_HEADING;
+  const timestampLength = formatTimestamp(timeline.at(-1)?.startSec ?? 0).length;
   const mapEntry = timeline[activeIndex] ?? timeline[0];
 
   function selectView(nextView: PlacesView): void {
@@ -57,6 +59,7 @@ export function PlacesPane({
     return (
       <TimelineRow
         entry={entry}
+        timestampLength={timestampLength}
         isActive={entry.index === activeIndex}
         isOnScreen={entry.index === activeIndex && isPlayerShown}
         isPlanned={plannedPlaceIds.has(entry.place.id)}

@@ -12,9 +12,12 @@ import type { TimelineEntry } from './timeline';
 
 /** Below this width, divided by the font scale, the timestamp moves under the number. */
 const MIN_INLINE_TIMESTAMP_WIDTH = 350;
+const TIMESTAMP_CHARACTER_WIDTH = 7.25;
 
 interface TimelineRowProps {
   entry: TimelineEntry;
+  /** The length of the timeline's longest timestamp, which aligns the rows. */
+  timestampLength: number;
   isActive: boolean;
   /** The entry is active and the player shows it. */
   isOnScreen: boolean;
@@ -26,6 +29,7 @@ interface TimelineRowProps {
 
 export const TimelineRow = memo(function TimelineRow({
   entry,
+  timestampLength,
   isActive,
   isOnScreen,
   isPlanned,
@@ -50,12 +54,17 @@ export const TimelineRow = memo(function TimelineRow({
         >
           <View
             className={
-              isStacked
-                ? 'min-w-9 flex-col-reverse items-center gap-0.5'
-                : 'min-w-[70px] flex-row items-center justify-between gap-1.5'
+              isStacked ? 'flex-col-reverse items-center gap-0.5' : 'flex-row items-center gap-2'
             }
           >
-            <Text variant="timestamp" color={isActive ? 'brand' : 'subtle-foreground'}>
+            <Text
+              variant="timestamp"
+              color={isActive ? 'brand' : 'subtle-foreground'}
+              style={{
+                minWidth: timestampLength * TIMESTAMP_CHARACTER_WIDTH * Math.min(fontScale, 2),
+                textAlign: isStacked ? 'center' : 'left',
+              }}
+            >
               {timestamp}
             </Text>
             <CategoryNumber category={place.category} number={entry.pinNumber} />

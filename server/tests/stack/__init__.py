@@ -1,0 +1,1 @@
+"""The production processes and their backing services, run privately for tests."""

@@ -6,7 +6,7 @@ import { showToast } from '@/shared/ui/toast';
 export function showSessionEnded(pendingCount: number): void {
   const description =
     pendingCount > 0 ? `${formatCount(pendingCount, 'change')} will sync once you do.` : undefined;
-  showToast(getCodeMessage('not_authenticated'), { description });
+  showToast(getCodeMessage('not_authenticated'), { description, position: 'top-center' });
 }
 
 export function showSaveFailure(): void {

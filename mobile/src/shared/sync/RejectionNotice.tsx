@@ -17,10 +17,7 @@ export function RejectionNotice(): ReactNode {
 
   const changeCount = rejections.flatMap(({ descriptions }) => descriptions).length;
   return (
-    <View
-      role="alert"
-      className="mx-gutter my-1.5 rounded-row border border-destructive bg-card pb-1 pl-3.5"
-    >
+    <View role="alert" className="mx-gutter my-1.5 rounded-row bg-brand-subtle pb-1 pl-3.5">
       <View className="flex-row items-center gap-2.5">
         <Icon name="alert-circle" size={20} color="destructive" />
         <Text variant="label" color="destructive" className="flex-1">
@@ -33,15 +30,19 @@ export function RejectionNotice(): ReactNode {
           onPress={() => dispatch(syncActions.dismissRejections())}
         />
       </View>
-      <ScrollView className="-mt-1.5 max-h-40 grow-0">
+      <ScrollView tabIndex={0} className="max-h-32 grow-0">
         {rejections.map(({ id, reason, descriptions }) => (
-          <View key={id} className="gap-0.5 pb-2 pl-[30px] pr-3.5">
-            <Text variant="label">{reason}</Text>
-            {descriptions.map((description, index) => (
-              <Text key={index} selectable variant="secondary">
-                {description}
-              </Text>
-            ))}
+          <View key={id} className="gap-1.5 pb-2 pr-3.5">
+            <Text variant="secondary" color="foreground">
+              {reason}
+            </Text>
+            <View className="gap-0.5 border-l-2 border-destructive pl-2.5">
+              {descriptions.map((description, index) => (
+                <Text key={index} selectable variant="secondary">
+                  {description}
+                </Text>
+              ))}
+            </View>
           </View>
         ))}
       </ScrollView>

@@ -24,6 +24,8 @@ interface ToastOptions {
   /** Pressing the action also dismisses the toast. */
   action?: { label: string; onPress: () => void };
   durationMs?: number;
+  /** For a screen whose form a toast at the bottom would cover. */
+  position?: 'top-center';
 }
 
 function ToastCard({
@@ -75,7 +77,7 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   };
   const toastId: string | number = toast.custom(
     <ToastCard {...options} message={message} action={dismissingAction} />,
-    { duration: durationMs },
+    { duration: durationMs, position: options.position },
   );
   AccessibilityInfo.announceForAccessibility(description ? `${message} ${description}` : message);
 }

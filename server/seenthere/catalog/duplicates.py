@@ -31,11 +31,14 @@ class PlaceIndex:
         self._entries: dict[tuple[str, int, int], list[IndexedPlace]] = defaultdict(list)
 
     @classmethod
-    def load(cls, places: QuerySet[Place]) -> Self:
+    def load(cls, places: QuerySet[Place], names: Iterable[str]) -> Self:
+        """Index those of `places` that have one of `names`, which bounds the memory used."""
         index = cls()
+        name_keys = {normalize_name(name) for name in names if name}
         rows = places.values_list("pk", "lat", "lng", "search_text")
         for place_id, lat, lng, search_text in rows.iterator():
-            index._add_entry(IndexedPlace(place_id, lat, lng), search_text.split() or [""])
+            stored_keys = search_text.split() or [""]
+            index._add_entry(IndexedPlace(place_id, lat, lng), name_keys.intersection(stored_keys))
         return index
 
     def add_place(self, place: Place) -> None:

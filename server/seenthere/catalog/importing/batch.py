@@ -28,15 +28,13 @@ class ImportBatch:
     """The unsaved objects that a file adds to the catalog. An import changes no existing row."""
 
     table: Table
+    place_index: PlaceIndex
     rows: list[ImportedRow] = field(default_factory=list)
     regions: list[Region] = field(default_factory=list)
     places: list[Place] = field(default_factory=list)
     videos: list[Video] = field(default_factory=list)
     video_places: list[VideoPlace] = field(default_factory=list)
     is_saved: bool = False
-    _place_index: PlaceIndex = field(
-        default_factory=lambda: PlaceIndex.load(Place.objects.in_catalog())
-    )
 
     @property
     def errors(self) -> list[RowError]:
@@ -63,9 +61,9 @@ class ImportBatch:
 
     def add_or_reuse_place(self, place: Place) -> UUID:
         """Return the id of the same place in the catalog or this batch, or else add `place`."""
-        if duplicate_id := self._place_index.find_duplicate_id(place):
+        if duplicate_id := self.place_index.find_duplicate_id(place):
             return duplicate_id
-        self._place_index.add_place(place)
+        self.place_index.add_place(place)
         self.places.append(place)
         return place.pk
 
@@ -77,6 +75,12 @@ class ImportBatch:
         if self.invalid_row_count:
             sentences.append(f"Skipped {_format_count(self.invalid_row_count, 'invalid row')}.")
         return " ".join(sentences)
+
+
+def create_batch(table: Table, name_columns: tuple[str, ...]) -> ImportBatch:
+    """Return an empty batch that can reuse the catalog places named in `name_columns`."""
+    names = (record.values[column] for record in table.records for column in name_columns)
+    return ImportBatch(table, PlaceIndex.load(Place.objects.in_catalog(), names))
 
 
 @transaction.atomic

@@ -1,6 +1,6 @@
 from collections.abc import Mapping
 
-from seenthere.catalog.importing.batch import ImportBatch, ImportedRow
+from seenthere.catalog.importing.batch import ImportBatch, ImportedRow, create_batch
 from seenthere.catalog.importing.columns import PLACE_COLUMNS
 from seenthere.catalog.importing.coordinates import describe_coordinate_error
 from seenthere.catalog.importing.table import read_table
@@ -16,9 +16,9 @@ def prepare_place_import(
     category: str | None = None,
 ) -> ImportBatch:
     """Read one place a row. `region` and `category`, when given, apply to every new place."""
-    batch = ImportBatch(read_table(content, PLACE_COLUMNS, overrides))
+    batch = create_batch(read_table(content, PLACE_COLUMNS, overrides), ("name", "local_name"))
     regions = [region] if region else list(Region.objects.all())
-    for row_number, values in batch.table.records:
+    for row_number, values in batch.table.drain_records():
         place = Place(**values)
         if message := describe_coordinate_error(place.lat, place.lng, regions):
             batch.table.add_error(row_number, "lat", message)

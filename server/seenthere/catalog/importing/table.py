@@ -1,6 +1,6 @@
 """Parses the cells below a spreadsheet's header, column by column."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass, field
 from itertools import islice
 from typing import Any, NamedTuple
@@ -26,6 +26,12 @@ class Table:
 
     def add_error(self, row_number: int, column_name: str, message: str) -> None:
         self.errors.append(RowError(row_number, self.header.cell_by_column[column_name], message))
+
+    def drain_records(self) -> Iterator[Record]:
+        """Yield and remove the records in order, so that their memory is freed along the way."""
+        self.records.reverse()
+        while self.records:
+            yield self.records.pop()
 
 
 def read_table(content: bytes, columns: Sequence[Column], overrides: Mapping[str, str]) -> Table:

@@ -1,7 +1,7 @@
 from collections import defaultdict
 from collections.abc import Mapping
 
-from seenthere.catalog.importing.batch import ImportBatch, ImportedRow
+from seenthere.catalog.importing.batch import ImportBatch, ImportedRow, create_batch
 from seenthere.catalog.importing.columns import CATALOG_COLUMNS
 from seenthere.catalog.importing.coordinates import describe_coordinate_error
 from seenthere.catalog.importing.regions import build_region, index_regions_by_name
@@ -20,18 +20,19 @@ CLOCK_TIMES_MESSAGE = (
 
 def prepare_catalog_import(content: bytes, overrides: Mapping[str, str]) -> ImportBatch:
     """Read one timeline row a row, with its video, place and region. New videos are published."""
-    batch = ImportBatch(read_table(content, CATALOG_COLUMNS, overrides))
+    table = read_table(content, CATALOG_COLUMNS, overrides)
+    batch = create_batch(table, ("place_name", "local_name"))
     regions = index_regions_by_name(Region.objects.all())
-    records = _select_consistent_records(batch.table, regions)
-    batch.regions = _build_missing_regions(records, regions)
+    _reject_inconsistent_records(table, regions)
+    batch.regions = _build_missing_regions(table.records, regions)
     regions |= index_regions_by_name(batch.regions)
 
-    video_ids = {record.values["video_url"] for record in records}
+    video_ids = {record.values["video_url"] for record in table.records}
     videos = Video.objects.in_bulk(video_ids, field_name="provider_video_id")
     existing_rows = VideoPlace.objects.filter(video__provider_video_id__in=video_ids)
     timeline_keys = set(existing_rows.values_list("video_id", "start_sec", "place_id"))
 
-    for row_number, values in records:
+    for row_number, values in table.drain_records():
         video_id, start_sec = values["video_url"], values["start_time"]
         region = regions[normalize_name(values["region"])]
         if video_id not in videos:
@@ -58,8 +59,8 @@ def prepare_catalog_import(content: bytes, overrides: Mapping[str, str]) -> Impo
     return batch
 
 
-def _select_consistent_records(table: Table, regions: Mapping[str, Region]) -> list[Record]:
-    """Return the records that pass the checks across cells, and add errors for the others."""
+def _reject_inconsistent_records(table: Table, regions: Mapping[str, Region]) -> None:
+    """Replace each record that fails a check across cells with its errors."""
     records_by_video: dict[str, list[Record]] = defaultdict(list)
     for record in table.records:
         records_by_video[record.values["video_url"]].append(record)
@@ -80,7 +81,9 @@ def _select_consistent_records(table: Table, regions: Mapping[str, Region]) -> l
                     table.add_error(row_number, name, message)
 
     invalid_row_numbers = {error.row_number for error in table.errors}
-    return [record for record in table.records if record.row_number not in invalid_row_numbers]
+    table.records = [
+        record for record in table.records if record.row_number not in invalid_row_numbers
+    ]
 
 
 def _are_clock_times(start_times: set[int]) -> bool:

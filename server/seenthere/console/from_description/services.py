@@ -21,7 +21,8 @@ def create_video(video: Video, timeline: Iterable[tuple[int, Place]]) -> None:
 
 def _add_or_reuse_place(place: Place, video_region: Region) -> UUID:
     lat_range = (place.lat - CELL_SIZE_DEGREES, place.lat + CELL_SIZE_DEGREES)
-    index = PlaceIndex.load(Place.objects.in_catalog().filter(lat__range=lat_range))
+    nearby_places = Place.objects.in_catalog().filter(lat__range=lat_range)
+    index = PlaceIndex.load(nearby_places, [place.name])
     if duplicate_id := index.find_duplicate_id(place):
         return duplicate_id
     place.region = find_region_at(Region.objects.all(), place.lat, place.lng) or video_region

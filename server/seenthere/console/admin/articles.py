@@ -40,6 +40,12 @@ class CardFormSet(PaginationInlineFormSet):
         ):
             raise forms.ValidationError(NO_CARDS_MESSAGE)
 
+    def save_new(self, form: forms.ModelForm[ArticleCard], commit: bool = True) -> Any:
+        """Append the card. Unfold sets `order` only when a saved card is dragged."""
+        last_card = self.instance.cards.last()
+        form.instance.order = last_card.order + 1 if last_card else 0
+        return super().save_new(form, commit)
+
 
 class CardInline(StackedInline):
     model = ArticleCard
@@ -47,6 +53,7 @@ class CardInline(StackedInline):
     formfield_overrides = ConsoleAdmin.formfield_overrides
     fields = ["image", "alt_text", "overline", "caption", "order"]
     ordering_field = "order"
+    hide_ordering_field = True
     extra = 0
     verbose_name = "card"
 

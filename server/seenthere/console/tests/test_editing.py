@@ -92,11 +92,14 @@ def test_refuses_a_region_whose_centre_is_outside_its_edges(editor_client):
     assert "The centre must lie between" in response.text
 
 
-def test_publishes_card_news_with_uploaded_images(editor_client, api_client):
-    add_card_news(editor_client, [{"image": build_image(), "alt_text": "Blossom", "order": 0}])
+def test_publishes_uploaded_cards_in_the_order_they_were_added(editor_client, api_client):
+    texts = ["Spring", "Summer", "Autumn", "Winter"]
+    cards = [{"image": build_image(), "alt_text": text, "order": 0} for text in texts]
+
+    add_card_news(editor_client, cards)
 
     [article] = api_client.get("/articles").json()["results"]
-    assert [card["altText"] for card in article["cards"]] == ["Blossom"]
+    assert [card["altText"] for card in article["cards"]] == texts
 
 
 def test_refuses_an_image_over_five_megabytes(editor_client):

@@ -35,6 +35,7 @@ html.dark:root {
   --brand-subtle: var(--color-primary-950);
   --positive: #a9c28e;
   --destructive: #f29aa3;
+  --color-red-400: var(--destructive);
 
   color-scheme: dark;
 }
@@ -65,4 +66,13 @@ img[alt='Home'] {
 #content fieldset .form-rows,
 #content .formset {
   background: var(--card);
+}
+
+/* Unfold's dark defaults for these two have too little contrast in this palette. */
+#changelist .bg-primary-600:has(select[name='action']) {
+  background: var(--color-primary-700);
+}
+
+#content input[type='checkbox']:not(:checked) {
+  border-color: var(--subtle-foreground);
 }

@@ -4,6 +4,7 @@ import { toDateString } from '@/shared/format/dates';
 
 import { signIn } from '../support/accounts';
 import { captureScreen } from '../support/capture';
+import { waitForMap } from '../support/map';
 import { openPlan, pressButton } from '../support/navigation';
 import { assignDays, selectDayChip } from '../support/planDetail';
 import { fetchItems, seedPlan } from '../support/seed';
@@ -23,6 +24,7 @@ test('split into days and shorten route', async ({ page, account }) => {
   await signIn(page, account);
 
   await openPlan(page, title);
+  await waitForMap(page);
   await pressButton(page, 'Split into days');
   await pressButton(page, 'Fewer days');
   await captureScreen(page, 'itinerary-split');

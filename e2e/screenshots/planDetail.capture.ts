@@ -1,5 +1,6 @@
 import { createAccount, getBody, signIn, type Account } from '../support/accounts';
 import { captureScreen } from '../support/capture';
+import { waitForMap } from '../support/map';
 import { openPlan, pressButton } from '../support/navigation';
 import { stallRequests, stubResponse } from '../support/network';
 import { assignDays, fetchPlan, getRows, selectDayChip } from '../support/planDetail';
@@ -42,6 +43,7 @@ test('plan with days, and its sheets', async ({ page, account }) => {
   await signIn(page, account);
 
   await openPlan(page, plan.title);
+  await waitForMap(page);
   await captureScreen(page, 'plan-all-days');
   await selectDayChip(page, 'Day 4');
   await captureScreen(page, 'plan-empty-day');
@@ -85,6 +87,7 @@ test('empty, simple and closed plans', async ({ page, account }) => {
   await signIn(page, account);
 
   await openPlan(page, 'Café wish list');
+  await waitForMap(page);
   await captureScreen(page, 'plan-empty');
   await pressButton(page, 'Back');
   await openPlan(page, plan.title);
@@ -124,6 +127,7 @@ test('plan at every limit', async ({ page, account }) => {
   await signIn(page, account);
 
   await openPlan(page, plan.title);
+  await waitForMap(page);
   await captureScreen(page, 'plan-limits');
   await getRows(page).first().click();
   await captureScreen(page, 'plan-limits-item');

@@ -26,8 +26,8 @@ export function DayHeader({ plan, day, onSplit }: DayHeaderProps): ReactNode {
   const routeLength = day === null ? null : formatRouteLength(items);
   return (
     <View className="px-gutter">
-      <View className="min-h-11 flex-row items-center gap-2">
-        <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2 py-1">
+      <View className="min-h-11 flex-row flex-wrap items-center gap-x-2">
+        <View className="grow basis-1/2 flex-row flex-wrap items-baseline gap-x-2 py-1">
           <Text role="heading" variant="cardTitle">
             {hasDays ? formatDayName(day) : 'Places'}
           </Text>

@@ -4,12 +4,13 @@ from typing import Any
 import structlog
 from structlog.typing import EventDict, Processor, WrappedLogger
 
-INVITE_CODE_IN_PATH = re.compile(r"(/(?:join|invites)/)[^/\s]+")
+# Invite codes, and the position that the app sends with an address search.
+PRIVATE_URL_PART = re.compile(r"(/join/|/invites/|[?&]lat=|[?&]lng=)[^/&\s]+")
 
 
-def redact_invite_codes(_logger: WrappedLogger, _method_name: str, event: EventDict) -> EventDict:
+def redact_urls(_logger: WrappedLogger, _method_name: str, event: EventDict) -> EventDict:
     return {
-        key: INVITE_CODE_IN_PATH.sub(r"\1[redacted]", value) if isinstance(value, str) else value
+        key: PRIVATE_URL_PART.sub(r"\1[redacted]", value) if isinstance(value, str) else value
         for key, value in event.items()
     }
 
@@ -48,7 +49,7 @@ def configure_logging(*, as_json: bool) -> dict[str, Any]:
                 "processors": [
                     structlog.stdlib.ProcessorFormatter.remove_processors_meta,
                     structlog.processors.format_exc_info,
-                    redact_invite_codes,
+                    redact_urls,
                     renderer,
                 ],
             },

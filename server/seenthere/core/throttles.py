@@ -1,11 +1,13 @@
 """Rate limits. Counters are PostgreSQL rows, so they are atomic and independent of Redis."""
 
 from datetime import timedelta
+from ipaddress import IPv6Address, IPv6Network
 from math import ceil
 from typing import TYPE_CHECKING
 
 from django.conf import settings
 from django.db import transaction
+from django.http import HttpRequest
 from django.utils import timezone
 from rest_framework.request import Request
 from rest_framework.throttling import BaseThrottle
@@ -22,6 +24,16 @@ WINDOWS = {
     "hour": timedelta(hours=1),
     "day": timedelta(days=1),
 }
+
+
+def get_client_address(request: HttpRequest) -> str:
+    """Return the address to count. For IPv6 it is the /64 network, which one client can own."""
+    address: str = request.META.get("REMOTE_ADDR", "")
+    try:
+        ipv6_address = IPv6Address(address)
+    except ValueError:
+        return address
+    return str(ipv6_address.ipv4_mapped or IPv6Network((ipv6_address, 64), strict=False))
 
 
 @transaction.atomic
@@ -46,6 +58,6 @@ class ScopedThrottle(BaseThrottle):
 
     def allow_request(self, request: Request, view: "APIView") -> bool:
         if scope := getattr(view, "throttle_scope", None):
-            client = request.user.pk or request.META["REMOTE_ADDR"]
+            client = request.user.pk or get_client_address(request)
             enforce_rate_limit(scope=scope, client=str(client))
         return True

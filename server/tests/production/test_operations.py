@@ -63,6 +63,12 @@ def test_log_line_carries_the_request_id_of_the_response(deployment, owner_devic
     assert json.loads(line)["request"] == "GET /me"
 
 
+def test_logs_hold_no_position_of_a_traveller(deployment, owner_device):
+    owner_device.call_api("GET", "/geocode?q=market&lat=33.5121234&lng=126.5281234")
+
+    assert not re.search(r"33\.5121234|126\.5281234", deployment.read_logs())
+
+
 def test_logs_hold_no_token_or_code(deployment, member_device, shared_plan):
     member_device.send_request("GET", f"/join/{shared_plan['inviteCode']}")
     member_device.watch_plan(shared_plan)

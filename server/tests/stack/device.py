@@ -17,7 +17,7 @@ class Device:
         self.deployment = deployment
         self.address = deployment.get_address(web_name)
         self.email = f"traveller{number}@example.com"
-        self.headers = {"X-Forwarded-Proto": "https", "X-Forwarded-For": f"2001:db8::{number}"}
+        self.headers = {"X-Forwarded-Proto": "https", "X-Forwarded-For": f"2001:db8:{number}::1"}
         self.exit_stack = exit_stack
 
     def send_request(self, method, path, body=None, *, headers=None, **options):

@@ -28,10 +28,17 @@ def test_refusal_says_when_to_retry():
     assert 0 < int(send_limited_request()["Retry-After"]) <= 3600
 
 
-def test_addresses_are_counted_separately():
-    send_limited_request(REMOTE_ADDR="192.0.2.1")
+@pytest.mark.parametrize("template", ["192.0.2.{}", "::ffff:192.0.2.{}", "2001:db8:{}::1"])
+def test_addresses_are_counted_separately(template):
+    send_limited_request(REMOTE_ADDR=template.format(1))
 
-    assert send_limited_request(REMOTE_ADDR="192.0.2.2").status_code == 400
+    assert send_limited_request(REMOTE_ADDR=template.format(2)).status_code == 400
+
+
+def test_addresses_of_one_ipv6_network_are_counted_together():
+    send_limited_request(REMOTE_ADDR="2001:db8::1")
+
+    assert send_limited_request(REMOTE_ADDR="2001:db8::2").status_code == 429
 
 
 def test_forwarded_for_header_does_not_change_the_client():

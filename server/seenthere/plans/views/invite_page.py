@@ -12,7 +12,7 @@ from django.views.decorators.cache import never_cache
 from django.views.decorators.http import require_safe
 
 from seenthere.core.errors import RateLimitError
-from seenthere.core.throttles import enforce_rate_limit
+from seenthere.core.throttles import enforce_rate_limit, get_client_address
 from seenthere.plans.errors import InviteExpiredError
 from seenthere.plans.selectors import InvitePreview, get_invite_preview
 
@@ -24,7 +24,7 @@ def show_invite_page(request: HttpRequest, code: str) -> HttpResponse:
         "cover_url": request.build_absolute_uri(static("plans/invite-cover.jpg"))
     }
     try:
-        enforce_rate_limit(scope="invite_page", client=request.META["REMOTE_ADDR"])
+        enforce_rate_limit(scope="invite_page", client=get_client_address(request))
         invite = get_invite_preview(code)
     except RateLimitError as error:
         context["wait_minutes"] = ceil(error.retry_after_seconds / 60)
@@ -49,7 +49,8 @@ def show_invite_page(request: HttpRequest, code: str) -> HttpResponse:
 def _build_app_url(code: str, user_agent: str) -> str:
     # The browsers inside Android chat apps open another app only through an intent URL.
     if "Android" in user_agent:
-        return f"intent://join/{code}#Intent;scheme={settings.APP_SCHEME};package={settings.APP_ID};end"
+        intent = f"Intent;scheme={settings.APP_SCHEME};package={settings.APP_ID};end"
+        return f"intent://join/{code}#{intent}"
     return f"{settings.APP_SCHEME}://join/{code}"
 
 

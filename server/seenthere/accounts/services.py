@@ -1,5 +1,6 @@
 import secrets
 from datetime import timedelta
+from typing import Any
 from uuid import UUID
 
 import structlog
@@ -42,10 +43,11 @@ def request_sign_in_code(*, email: str) -> None:
     )
     release_connection()
     # `argsrepr` is what the worker logs in place of the arguments.
-    task = send_sign_in_code.s(email, code).set(argsrepr="[redacted]", expires=MAIL_TIMEOUT_SECONDS)
+    options: dict[str, Any] = {"argsrepr": "[redacted]", "expires": MAIL_TIMEOUT_SECONDS}
     try:
+        result = send_sign_in_code.apply_async((email, code), **options)
         # Celery's subtask check reads a process-wide flag, which concurrent eager tasks leave set.
-        task.delay().get(timeout=MAIL_TIMEOUT_SECONDS, disable_sync_subtasks=False)
+        result.get(timeout=MAIL_TIMEOUT_SECONDS, disable_sync_subtasks=False)
     # The errors of the broker, the result backend and SMTP have no narrower base class.
     except Exception as error:
         logger.exception("sign_in_code_not_sent")

@@ -20,7 +20,7 @@ interface DayCompleteCardProps {
 export function DayCompleteCard({ items, nextDay, onSelectDay }: DayCompleteCardProps): ReactNode {
   return (
     <View className="overflow-hidden rounded-card border border-outline bg-card">
-      <Picture source={scenes.bridgeDusk} className="aspect-[2]" />
+      <Picture source={scenes.tombsMoonlight} className="aspect-[2]" />
       <View className="gap-0.5 p-4">
         <Text variant="overline" color="positive">
           All visited

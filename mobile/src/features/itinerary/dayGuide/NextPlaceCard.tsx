@@ -67,7 +67,7 @@ export function NextPlaceCard({
           role="button"
           aria-label="Show to driver"
           onPress={() => navigation.navigate('DriverCard', { place })}
-          className="-mt-1.5 min-h-11 flex-row items-center gap-1 active:opacity-60"
+          className="-mt-1.5 min-h-11 flex-row items-center gap-1 py-2.5 active:opacity-60"
         >
           <Text variant="secondary" className="shrink">
             {joinDetails(place.localName, 'Show to driver')}

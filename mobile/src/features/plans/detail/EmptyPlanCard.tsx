@@ -16,7 +16,7 @@ export function EmptyPlanCard(): ReactNode {
   return (
     <>
       <Picture
-        source={scenes.teaTerraces}
+        source={scenes.bridgeDusk}
         overlay="scrim"
         className="mb-1 justify-end rounded-card px-4 py-3"
         style={{ minHeight }}

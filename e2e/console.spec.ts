@@ -6,7 +6,7 @@ import {
   pasteDescription,
   signInAsEditor,
 } from './support/console';
-import { openVideo, pressButton } from './support/navigation';
+import { openTab, pressButton, pressCard } from './support/navigation';
 import { expect, test } from './support/test';
 
 test.beforeEach(({ page }) => signInAsEditor(page));
@@ -22,7 +22,6 @@ test('a video published from its description is found in the app', async ({
   await page.getByLabel('Title').fill(title);
   await page.getByLabel('5+ nights').check();
   await page.getByLabel('Healing').check();
-  await page.getByLabel('Popularity').fill('900');
   await page.getByRole('radio', { name: 'Halla Arboretum' }).check();
   const unlisted = getChapter(page, "Grandma's noodle counter");
   await unlisted.getByRole('radio', { name: 'New place at coordinates' }).check();
@@ -31,7 +30,11 @@ test('a video published from its description is found in the app', async ({
   await expect(page.getByText('is now in the app')).toBeVisible();
 
   const phone = await openDevice(account);
-  await openVideo(phone, 'Jeju', title);
+  await openTab(phone, 'Search');
+  await phone.getByRole('searchbox').fill('Jeju');
+  await phone.getByRole('searchbox').press('Enter');
+  await phone.getByRole('checkbox', { name: '5+ nights' }).click();
+  await pressCard(phone, title);
 
   for (const text of ['3:15', 'Hamdeok Beach', 'Halla Arboretum', "Grandma's noodle counter"]) {
     await expect(phone.getByText(text, { exact: true })).toBeVisible();

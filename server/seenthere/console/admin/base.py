@@ -3,7 +3,7 @@ from typing import Any, ClassVar
 
 from django.contrib import admin, messages
 from django.db import transaction
-from django.db.models import Field, ImageField, Model, QuerySet
+from django.db.models import Field, ImageField, Model, QuerySet, URLField
 from django.http import HttpRequest
 from django.template.loader import render_to_string
 from unfold.admin import ModelAdmin
@@ -21,7 +21,8 @@ def render_summary(title: str, subtitle: str, **context: Any) -> str:
 
 class ConsoleAdmin(ModelAdmin):
     formfield_overrides: ClassVar[Mapping[type[Field[Any, Any]], Mapping[str, Any]]] = {
-        ImageField: {"validators": [validate_image_size]}
+        ImageField: {"validators": [validate_image_size]},
+        URLField: {"assume_scheme": "https"},
     }
     list_per_page = 50
     warn_unsaved_form = True

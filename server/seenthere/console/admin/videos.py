@@ -44,7 +44,7 @@ class TimelineInline(TabularInline):
     autocomplete_fields = ["place"]
     extra = 0
     hide_title = True
-    verbose_name = "place"
+    verbose_name = "timeline row"
     verbose_name_plural = "timeline"
 
 

@@ -55,6 +55,7 @@ class VideoDetailsForm(forms.ModelForm[Video]):
         error_messages={"required": "Choose the trip length."},
     )
     moods = MoodsField()
+    thumbnail_url = forms.URLField(label="Thumbnail URL", required=False, assume_scheme="https")
 
     class Meta:
         model = Video

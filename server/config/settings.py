@@ -179,6 +179,10 @@ CELERY_RESULT_BACKEND_TRANSPORT_OPTIONS = {"retry_policy": {"max_retries": 1}}
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_BEAT_SCHEDULE = {
+    "delete-orphaned-pins": {
+        "task": "seenthere.geocoding.tasks.delete_orphaned_pins",
+        "schedule": crontab(hour=17, minute=50),
+    },
     "check-video-availability": {
         "task": "seenthere.catalog.tasks.check_video_availability",
         "schedule": crontab(hour=19, minute=0),

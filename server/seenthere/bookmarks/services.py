@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from seenthere.accounts.models import User
@@ -12,10 +13,14 @@ def add_bookmark(*, user: User, target_type: BookmarkTargetType, target_id: UUID
     manager = Video.objects if target_type == BookmarkTargetType.VIDEO else Article.objects
     if not manager.published().filter(pk=target_id).exists():
         raise NotFoundError(f"No published {target_type} has the id {target_id}.")
-    bookmark, _ = Bookmark.objects.get_or_create(user=user, **{f"{target_type}_id": target_id})
+    bookmark, _ = user.bookmarks.get_or_create(**_build_lookup(target_type, target_id))
     return bookmark
 
 
 def remove_bookmark(*, user: User, target_type: BookmarkTargetType, target_id: UUID) -> None:
     """Remove the bookmark if it exists, so that a retried request succeeds."""
-    Bookmark.objects.filter(user=user, **{f"{target_type}_id": target_id}).delete()
+    user.bookmarks.filter(**_build_lookup(target_type, target_id)).delete()
+
+
+def _build_lookup(target_type: BookmarkTargetType, target_id: UUID) -> dict[str, Any]:
+    return {f"{target_type}_id": target_id}

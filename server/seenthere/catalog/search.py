@@ -7,6 +7,8 @@ from django.db import models
 from django.db.models import Q
 
 MAX_QUERY_LENGTH = 200
+# Bounds the prefix pattern, whose size is quadratic in this length.
+MAX_PREFIX_LENGTH = 24
 TRIGRAM_LENGTH = 3
 
 
@@ -37,7 +39,7 @@ def build_name_filter(text: str) -> Q:
 
 def build_name_prefix_filter(text: str) -> Q:
     """Match rows with a whole name that `text` starts with, as "Jeju Island" does with "Jeju"."""
-    key = normalize_name(text)
+    key = normalize_name(text)[:MAX_PREFIX_LENGTH]
     prefixes = [key[:length] for length in range(TRIGRAM_LENGTH, len(key))]
     if not prefixes:
         return Q(pk__in=[])

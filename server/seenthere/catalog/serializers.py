@@ -1,3 +1,4 @@
+from datetime import UTC
 from typing import Any
 
 from drf_spectacular.utils import extend_schema_field
@@ -103,7 +104,8 @@ class PlaceDetailSerializer(PlaceSerializer):
 class PopularSpotSerializer(serializers.Serializer[Place]):
     place_id = serializers.UUIDField(source="id")
     score = serializers.IntegerField(source="spot_score")
-    updated_at = serializers.DateTimeField(source="spot_updated_at")
+    # Naming the zone saves a lookup of the current one for each row.
+    updated_at = serializers.DateTimeField(source="spot_updated_at", default_timezone=UTC)
     place = PlaceSummarySerializer(source="*")
 
 
@@ -121,7 +123,7 @@ class RegionSerializer(serializers.ModelSerializer[Region]):
         fields = ["id", "name", "lat", "lng", "bbox", "popularity_rank", "cover_url", "video_count"]
 
 
-class AttractionSerializer(serializers.Serializer[Place]):
+class AttractionSerializer(serializers.Serializer[Any]):
     place = PlaceSerializer(source="*")
     score = serializers.IntegerField(source="spot_score", allow_null=True)
     video_count = serializers.IntegerField()

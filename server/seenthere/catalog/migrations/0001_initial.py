@@ -415,7 +415,7 @@ class Migration(migrations.Migration):
             model_name="place",
             index=models.Index(
                 condition=models.Q(("spot_score__isnull", False)),
-                fields=["lat", "lng"],
+                fields=["lat", "lng", "category"],
                 name="place_spot_location",
             ),
         ),

@@ -81,7 +81,9 @@ class Place(UUIDModel):
             models.Index(
                 "region", *POPULARITY_ORDER, name="place_region_popularity", condition=IN_CATALOG
             ),
-            models.Index(name="place_spot_location", fields=["lat", "lng"], condition=IS_SPOT),
+            models.Index(
+                name="place_spot_location", fields=["lat", "lng", "category"], condition=IS_SPOT
+            ),
             models.Index(name="place_spot_score", fields=["-spot_score", "-id"], condition=IS_SPOT),
         ]
 

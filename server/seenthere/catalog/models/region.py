@@ -63,7 +63,9 @@ class Region(UUIDModel):
     def get_cover_url(self) -> str | None:
         if self.cover:
             return self.cover.url
-        return self.top_video.get_thumbnail_url() or None if self.top_video else None
+        if self.top_video:
+            return self.top_video.get_thumbnail_url() or None
+        return None
 
     def get_search_names(self) -> list[str]:
         return [self.name, *self.aliases]

@@ -55,6 +55,12 @@ def test_region_text_without_a_matching_region_finds_nothing(api_client, text):
     assert search_titles(api_client, region=text) == []
 
 
+def test_longest_region_text_is_accepted_when_normalization_expands_it(api_client):
+    ligature_of_18_characters = "\ufdfa"
+
+    assert search_titles(api_client, region=ligature_of_18_characters * 200) == []
+
+
 def test_filters_combine_with_and(api_client):
     jeju = RegionFactory(name="Jeju")
     VideoFactory(title="Match", region=jeju, trip_length="n1_2", moods=["food"])

@@ -101,6 +101,8 @@ test('Members', async ({ page, account }) => {
 
   await failRequests(page, /\/members\//);
   await pressButton(page, 'Leave plan');
+  await captureScreen(page, 'members-leave');
+
   await pressButton(page, 'Leave');
   await captureScreen(page, 'members-leave-error');
 });

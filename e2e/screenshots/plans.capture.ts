@@ -4,9 +4,16 @@ import { toDateString } from '@/shared/format/dates';
 
 import { getBody, signIn, type Account } from '../support/accounts';
 import { captureScreen } from '../support/capture';
+import { waitForMap } from '../support/map';
 import { openPlan, openTab, openVideo, pressButton, pressCard } from '../support/navigation';
 import { stallRequests, stubResponse } from '../support/network';
-import { createFriends, LONG_KOREAN_TITLE, LONG_TITLE, selectPlanOption } from '../support/plans';
+import {
+  createFriends,
+  LONG_KOREAN_TITLE,
+  LONG_TITLE,
+  selectDate,
+  selectPlanOption,
+} from '../support/plans';
 import { fetchItems, JEJU_VIDEO_TITLE, seedPlan } from '../support/seed';
 import { expect, test } from '../support/test';
 
@@ -76,6 +83,8 @@ test('the first plan', async ({ page, account, context }) => {
 
   await page.getByRole('textbox', { name: 'Title' }).fill(LONG_KOREAN_TITLE);
   await context.setOffline(true);
+  // Chromium does not always notify NetInfo. Returning to the foreground causes a failing request.
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect(page.getByText('once you’re back online')).toBeVisible();
   await captureScreen(page, 'create-plan-offline');
 
@@ -121,10 +130,7 @@ test('Rename and Delete', async ({ page, account }) => {
 
   await pressButton(page, 'Cancel');
   await selectPlanOption(page, 'Rename');
-  await pressCard(page, 'End date');
-  await captureScreen(page, 'edit-plan-picker');
-
-  await pressButton(page, 'April 8, 2040');
+  await selectDate(page, 'End date', 'April 8, 2040');
   await pressButton(page, 'Save');
   await captureScreen(page, 'edit-plan-invalid');
 
@@ -161,6 +167,7 @@ test('address search and Drop a pin', async ({ page, account }) => {
 
   await pressButton(page, 'Drop a pin');
   await pressButton(page, 'Add to plan');
+  await waitForMap(page);
   await captureScreen(page, 'drop-pin-invalid');
 
   await page.getByRole('group', { name: 'Map for the pin' }).click();

@@ -24,6 +24,7 @@ import { getPlanCover } from '../list/planCover';
 /** The height that the text and the buttons need below the cover. */
 const CONTENT_HEIGHT = 440;
 const MIN_COVER_HEIGHT = 150;
+const MAX_DISPLAY_TITLE_LENGTH = 24;
 const STATUS_BAR_SCRIM = [
   applyOpacity(fixedColors.scrim, 0.45),
   applyOpacity(fixedColors.scrim, 0),
@@ -116,7 +117,11 @@ export function Invitation({
         <Text variant="overline" className="mb-1 mt-3.5 text-center">
           {`${invite.ownerName} invited you to`}
         </Text>
-        <Text role="heading" variant="display" className="text-center">
+        <Text
+          role="heading"
+          variant={invite.title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+          className="text-center"
+        >
           {invite.title}
         </Text>
         <Text color="subtle-foreground" className="mt-1.5 text-center">

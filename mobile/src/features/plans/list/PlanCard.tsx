@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import type { Plan } from '@/shared/api/types';
 import { formatCount } from '@/shared/format/text';
+import { usePlanSyncStatus } from '@/shared/sync/useSyncStatus';
 import { AvatarStack } from '@/shared/ui/Avatar';
 import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
@@ -13,49 +13,63 @@ import type { CoveredPlan } from './planCover';
 import { formatPlanDetails } from './planDetails';
 import { formatCountdown } from './planSchedule';
 import { PlanThumbnail } from './PlanThumbnail';
+import { PendingMark } from '../detail/item/PendingMark';
 
-function CardButton({ plan, children }: { plan: Plan; children: ReactNode }): ReactNode {
-  const navigation = useNavigation();
-  const memberCount = formatCount(plan.members.length, 'member');
-  return (
-    <Pressable
-      role="button"
-      aria-label={`${plan.title}, ${formatPlanDetails(plan)}, ${memberCount}`}
-      onPress={() => navigation.navigate('Plan', { planId: plan.id })}
-      className="mx-gutter mb-3 overflow-hidden rounded-card border border-outline bg-card active:opacity-80"
-    >
-      {children}
-    </Pressable>
-  );
+interface CardContentProps extends CoveredPlan {
+  isPending: boolean;
 }
 
-export function LargePlanCard({ plan, cover }: CoveredPlan): ReactNode {
+function LargeContent({ plan, cover, isPending }: CardContentProps): ReactNode {
   return (
-    <CardButton plan={plan}>
+    <>
       <PlanBanner title={plan.title} dates={plan} cover={cover} badge={formatCountdown(plan)} />
       <View className="flex-row items-center gap-1 px-4 py-3">
         <AvatarStack users={plan.members} maxCount={5} />
-        <View className="flex-1" />
+        <View className="mr-1 flex-1 items-end">{isPending && <PendingMark />}</View>
         <Icon name="location-outline" size={15} color="subtle-foreground" />
         <Text variant="secondary">{formatCount(plan.items.length, 'place')}</Text>
       </View>
-    </CardButton>
+    </>
   );
 }
 
-export function CompactPlanCard({ plan, cover }: CoveredPlan): ReactNode {
+function CompactContent({ plan, cover, isPending }: CardContentProps): ReactNode {
   return (
-    <CardButton plan={plan}>
-      <View className="flex-row items-center gap-3 p-2.5 pr-3">
-        <PlanThumbnail plan={plan} cover={cover} size={78} />
-        <View className="flex-1 gap-0.5">
-          <Text variant="cardTitle" numberOfLines={2}>
-            {plan.title}
+    <View className="flex-row items-center gap-3 p-2.5">
+      <PlanThumbnail plan={plan} cover={cover} size={72} />
+      <View className="flex-1">
+        <Text variant="cardTitle" numberOfLines={2}>
+          {plan.title}
+        </Text>
+        <View className="flex-row items-center gap-0.5">
+          <Text variant="secondary" className="flex-1">
+            {formatPlanDetails(plan)}
           </Text>
-          <Text variant="secondary">{formatPlanDetails(plan)}</Text>
+          {isPending && <PendingMark />}
+          <AvatarStack users={plan.members} maxCount={2} />
         </View>
-        <AvatarStack users={plan.members} maxCount={2} />
       </View>
-    </CardButton>
+    </View>
+  );
+}
+
+export function PlanCard({
+  plan,
+  cover,
+  size,
+}: CoveredPlan & { size: 'large' | 'compact' }): ReactNode {
+  const navigation = useNavigation();
+  const { hasPendingWrites } = usePlanSyncStatus(plan.id);
+  const label = `${plan.title}, ${formatPlanDetails(plan)}, ${formatCount(plan.members.length, 'member')}`;
+  const Content = size === 'large' ? LargeContent : CompactContent;
+  return (
+    <Pressable
+      role="button"
+      aria-label={hasPendingWrites ? `${label}, waiting to sync` : label}
+      onPress={() => navigation.navigate('Plan', { planId: plan.id })}
+      className="mx-gutter mb-3 overflow-hidden rounded-card border border-outline bg-card active:opacity-80"
+    >
+      <Content plan={plan} cover={cover} isPending={hasPendingWrites} />
+    </Pressable>
   );
 }

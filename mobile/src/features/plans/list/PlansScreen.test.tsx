@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { goOffline, installFakeTimers, openTab, pressButton } from '@test/actions';
+import { fillField, goOffline, installFakeTimers, openTab, pressButton } from '@test/actions';
 import { network } from '@test/environment';
 import { jun, places } from '@test/fixtures';
 import { renderApp } from '@test/renderApp';
@@ -56,6 +56,19 @@ it('lists the plans on Retry after a failure', async () => {
   await pressButton('Retry');
 
   expect(screen.getByText(plan.title)).toBeOnTheScreen();
+});
+
+it('marks a plan that is waiting to sync', async () => {
+  await openPlans();
+  await goOffline();
+  await pressButton('Create');
+  await fillField('Title', 'Busan weekend');
+  await pressButton('Create plan');
+  await pressButton('Back');
+
+  expect(
+    screen.getByRole('button', { name: /^Busan weekend.*waiting to sync$/ }),
+  ).toBeOnTheScreen();
 });
 
 it('keeps the plans while offline', async () => {

@@ -14,14 +14,18 @@ import { Screen } from '@/shared/ui/Screen';
 import { TextButton } from '@/shared/ui/TextButton';
 import { useRefreshControl } from '@/shared/ui/useRefreshControl';
 
-import { CompactPlanCard, LargePlanCard } from './PlanCard';
+import { PlanCard } from './PlanCard';
 import type { CoveredPlan } from './planCover';
 import { PlansSkeleton } from './PlansSkeleton';
 import { usePlanList } from './usePlanList';
 import { JoinWithCodeSheet } from '../invite/JoinWithCodeSheet';
 
+function getCardSize(index: number): 'large' | 'compact' {
+  return index === 0 ? 'large' : 'compact';
+}
+
 function renderCard({ item, index }: ListRenderItemInfo<CoveredPlan>): ReactElement {
-  return index === 0 ? <LargePlanCard {...item} /> : <CompactPlanCard {...item} />;
+  return <PlanCard {...item} size={getCardSize(index)} />;
 }
 
 export function PlansScreen({ navigation }: TabScreenProps<'Plans'>): ReactNode {
@@ -61,7 +65,7 @@ export function PlansScreen({ navigation }: TabScreenProps<'Plans'>): ReactNode 
           data={plans}
           renderItem={renderCard}
           keyExtractor={({ plan }) => plan.id}
-          getItemType={(_, index) => (index === 0 ? 'large' : 'compact')}
+          getItemType={(_, index) => getCardSize(index)}
           // By default, a new first plan would be inserted above the visible area.
           maintainVisibleContentPosition={{ disabled: true }}
           refreshControl={refreshControl}

@@ -18,7 +18,7 @@ export function PlansSkeleton(): ReactNode {
           key={index}
           className="flex-row items-center gap-3 rounded-card border border-outline p-2.5"
         >
-          <Skeleton className="h-[78px] w-[78px] rounded-thumbnail" />
+          <Skeleton className="h-[72px] w-[72px] rounded-thumbnail" />
           <View className="flex-1 gap-2">
             <Skeleton className="h-5 w-3/5 rounded-full" />
             <Skeleton className="h-3 w-2/5 rounded-full" />

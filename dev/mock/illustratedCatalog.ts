@@ -1,7 +1,6 @@
-import { Asset } from 'expo-asset';
-
 import { scenes, type SceneName } from '@/shared/theme/scenes';
 import { palettes } from '@/shared/theme/tokens';
+import { Asset } from 'expo-asset';
 
 import { articles } from '../fakes/catalog/articles';
 import { createCatalog, type Catalog } from '../fakes/catalog/catalog';

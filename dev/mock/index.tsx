@@ -1,13 +1,12 @@
+import type { NetworkServices } from '@/platform/networkServices';
 import { registerRootComponent } from 'expo';
 
-import type { NetworkServices } from '@/platform/networkServices';
-
+import { loadServer, saveServer } from './storedServer';
 import { Preview } from '../browser/Preview';
 import { SIGN_IN_CODE } from '../fakes/accounts';
 import { FAKE_API_URL } from '../fakes/catalog/urls';
 import { mina } from '../fakes/database';
 import { createFakeFetch } from '../fakes/handlers';
-import { loadServer, saveServer } from './storedServer';
 
 const server = loadServer();
 const fetchFromServer = createFakeFetch(server);

@@ -1,13 +1,12 @@
+import { toDateString } from '@/shared/format/dates';
 import { addDays } from 'date-fns';
 
-import { toDateString } from '@/shared/format/dates';
-
+import { createIllustratedCatalog } from './illustratedCatalog';
 import { videos } from '../fakes/catalog/videos';
 import { jun, mina, sora, type Database } from '../fakes/database';
 import { findById } from '../fakes/errors';
 import { createSeededPlan } from '../fakes/seededPlan';
 import { createFakeServer, type FakeServer } from '../fakes/server';
-import { createIllustratedCatalog } from './illustratedCatalog';
 
 const DATABASE_KEY = 'seenthere.mockDatabase';
 

@@ -6,8 +6,8 @@ import { applyBookmarkWrites } from '@/shared/sync/queue/applyBookmarkWrites';
 import { applyPlanWrite } from '@/shared/sync/queue/applyPlanWrite';
 import { getPartitionKey, getPlanWrites } from '@/shared/sync/writes';
 
-import { getBody } from '../support/accounts';
 import type { SimulatedPhone } from './simulatedPhone';
+import { getBody } from '../support/accounts';
 
 // These use `assert`, because Playwright keeps a report step for every `expect` of a long run.
 

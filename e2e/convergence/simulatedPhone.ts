@@ -5,10 +5,10 @@ import { createDataLayer, type DataLayer } from '@/shared/sync/dataLayer';
 import type { SyncEngine } from '@/shared/sync/syncEngine';
 import type { QueuedWrite, Write } from '@/shared/sync/writes';
 
+import { FaultyLink } from './faultyLink';
 import { createMemoryStorage } from '../../dev/fakes/memoryStorage';
 import type { Account } from '../support/accounts';
 import { API_URL } from '../support/environment';
-import { FaultyLink } from './faultyLink';
 
 /** The app's real data layer, on storage that outlasts it and a link that can fail. */
 export class SimulatedPhone {

@@ -5,9 +5,9 @@ import fc from 'fast-check';
 import type { Plan, VideoDetail } from '@/shared/api/types';
 import type { Write } from '@/shared/sync/writes';
 
+import type { SimulatedPhone } from './simulatedPhone';
 import { createNewItem } from '../../dev/fakes/newItem';
 import { createInviteCode } from '../../dev/fakes/planRules';
-import type { SimulatedPhone } from './simulatedPhone';
 
 export const PHONE_COUNT = 3;
 /** With few places, the phones often edit the same item. */

@@ -1,8 +1,8 @@
 import { createDataLayer, type DataLayer } from '@/shared/sync/dataLayer';
 
-import { createMemoryStorage } from '../../dev/fakes/memoryStorage';
 import { device, network, server } from './environment';
 import { FAKE_API_URL, mina } from './fixtures';
+import { createMemoryStorage } from '../../dev/fakes/memoryStorage';
 
 const dataLayers: DataLayer[] = [];
 

@@ -1,6 +1,6 @@
-import { createFakeServer } from '../../dev/fakes/server';
 import { TestDevice } from './device';
 import { TestNetwork } from './network';
+import { createFakeServer } from '../../dev/fakes/server';
 
 // `setup.ts` replaces all three before each test.
 export let server = createFakeServer();

@@ -1,8 +1,8 @@
 import type { Article, Place, Plan, VideoDetail } from '@/shared/api/types';
 
-import { createSeededPlan, type PlanSeed } from '../../dev/fakes/seededPlan';
 import { server } from './environment';
 import { mina, places } from './fixtures';
+import { createSeededPlan, type PlanSeed } from '../../dev/fakes/seededPlan';
 
 export function seedPlan(seed: PlanSeed = {}): Plan {
   return createSeededPlan(server.plans, seed);

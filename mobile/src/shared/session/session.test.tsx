@@ -1,4 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+
 import {
   goOffline,
   goOnline,
@@ -12,7 +14,6 @@ import { device, network, server } from '@test/environment';
 import { jun, mina, places } from '@test/fixtures';
 import { killApp, renderApp, restartApp } from '@test/renderApp';
 import { seedPlan } from '@test/seed';
-import { screen } from '@testing-library/react-native';
 
 import { getRecentSearchesKey } from './recentSearchesKey';
 

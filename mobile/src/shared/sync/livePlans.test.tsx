@@ -1,3 +1,6 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Plan } from '@/shared/api/types';
 import {
   advanceTime,
   installFakeTimers,
@@ -10,9 +13,6 @@ import { network, server } from '@test/environment';
 import { createNewItem, jun, places, sora } from '@test/fixtures';
 import { renderApp } from '@test/renderApp';
 import { seedPlan } from '@test/seed';
-import { screen } from '@testing-library/react-native';
-
-import type { Plan } from '@/shared/api/types';
 
 import { POLL_INTERVAL_MS } from './livePlans';
 

@@ -1,3 +1,7 @@
+import { screen } from '@testing-library/react-native';
+import { addDays } from 'date-fns';
+
+import { SLOW_REQUEST_MS } from '@/shared/api/client';
 import {
   advanceTime,
   goOffline,
@@ -15,10 +19,6 @@ import { network } from '@test/environment';
 import { articles, jun, mina, places, videos } from '@test/fixtures';
 import { killApp, renderApp, restartApp } from '@test/renderApp';
 import { seedBookmark, seedPlan } from '@test/seed';
-import { screen } from '@testing-library/react-native';
-import { addDays } from 'date-fns';
-
-import { SLOW_REQUEST_MS } from '@/shared/api/client';
 
 import { MAX_PROBE_DELAY_MS } from './connectionMonitor';
 

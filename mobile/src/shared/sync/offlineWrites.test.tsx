@@ -1,4 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+
+import { MAX_PLAN_ITEMS } from '@/shared/api/limits';
+import type { Plan } from '@/shared/api/types';
 import {
   fillField,
   goOffline,
@@ -14,10 +18,6 @@ import { network, server } from '@test/environment';
 import { createNewItem, jun, mina, places, videos } from '@test/fixtures';
 import { renderApp, restartApp } from '@test/renderApp';
 import { seedPlaces, seedPlan } from '@test/seed';
-import { screen } from '@testing-library/react-native';
-
-import { MAX_PLAN_ITEMS } from '@/shared/api/limits';
-import type { Plan } from '@/shared/api/types';
 
 const video = videos.jejuEastCoast;
 const beach = places.hamdeokBeach;

@@ -1,9 +1,8 @@
+import { MAX_OWNED_PLANS } from '@/shared/api/limits';
 import { startDataLayer } from '@test/dataLayer';
 import { network, server } from '@test/environment';
 import { createNewItem, jun, mina, places, videos } from '@test/fixtures';
 import { seedPlan } from '@test/seed';
-
-import { MAX_OWNED_PLANS } from '@/shared/api/limits';
 
 const { dongmunMarket: market, hamdeokBeach: beach } = places;
 

@@ -1,7 +1,6 @@
+import type { Plan } from '@/shared/api/types';
 import { createNewItem, jun, places, videos } from '@test/fixtures';
 import { seedPlan } from '@test/seed';
-
-import type { Plan } from '@/shared/api/types';
 
 import type { PlanWrite } from '../writes';
 import { applyPlanWrite } from './applyPlanWrite';

@@ -1,9 +1,8 @@
+import { MAX_OWNED_PLANS, MAX_PLAN_ITEMS } from '@/shared/api/limits';
 import { startDataLayer } from '@test/dataLayer';
 import { server } from '@test/environment';
 import { createNewItem, jun, mina, places, videos } from '@test/fixtures';
 import { seedPlaces, seedPlan } from '@test/seed';
-
-import { MAX_OWNED_PLANS, MAX_PLAN_ITEMS } from '@/shared/api/limits';
 
 import type { Write } from '../writes';
 

@@ -1,10 +1,9 @@
+import { REQUEST_TIMEOUT_MS } from '@/shared/api/sendRequest';
+import type { Plan } from '@/shared/api/types';
 import { startDataLayer } from '@test/dataLayer';
 import { network, server } from '@test/environment';
 import { createNewItem, mina, places } from '@test/fixtures';
 import { seedPlan } from '@test/seed';
-
-import { REQUEST_TIMEOUT_MS } from '@/shared/api/sendRequest';
-import type { Plan } from '@/shared/api/types';
 
 import type { Write } from '../writes';
 import { getBackoffMs, MAX_BACKOFF_MS } from './backoff';

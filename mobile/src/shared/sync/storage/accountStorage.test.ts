@@ -1,9 +1,8 @@
+import { MAX_NOTE_LENGTH, MAX_OWNED_PLANS, MAX_PLAN_ITEMS } from '@/shared/api/limits';
 import { startDataLayer } from '@test/dataLayer';
 import { device, network, server } from '@test/environment';
 import { createNewItem, places, videos } from '@test/fixtures';
 import { seedPlaces, seedPlan } from '@test/seed';
-
-import { MAX_NOTE_LENGTH, MAX_OWNED_PLANS, MAX_PLAN_ITEMS } from '@/shared/api/limits';
 
 import { createMemoryStorage } from '../../../../../dev/fakes/memoryStorage';
 

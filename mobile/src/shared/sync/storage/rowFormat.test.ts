@@ -2,9 +2,9 @@ import { startDataLayer } from '@test/dataLayer';
 import { network, server } from '@test/environment';
 import { createNewItem, mina, places, videos } from '@test/fixtures';
 
-import { createMemoryStorage } from '../../../../../dev/fakes/memoryStorage';
 import version1 from './fixtures/version1.json';
 import { decodeRow, encodeRow, type Migration } from './rowFormat';
+import { createMemoryStorage } from '../../../../../dev/fakes/memoryStorage';
 
 // A fixture is what a released app left on a phone, so it never changes.
 const fixtures = [{ version: 1, rows: version1 }];

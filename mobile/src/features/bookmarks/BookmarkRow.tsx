@@ -2,13 +2,16 @@ import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { PendingMark } from '@/features/plans/detail/item/PendingMark';
+import type { Bookmark } from '@/shared/api/types';
+import { useIsBookmarkPending } from '@/shared/sync/useSyncStatus';
 import { Icon } from '@/shared/ui/Icon';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Picture } from '@/shared/ui/Picture';
 import { Skeleton } from '@/shared/ui/Skeleton';
 import { Text } from '@/shared/ui/Text';
 
-import type { BookmarkSummary } from './bookmarkSummary';
+import { summarizeBookmark } from './bookmarkSummary';
 
 const REMOVE_SWIPE_DISTANCE = 110;
 const thumbnailClass = 'aspect-[4/3] w-[34%] rounded-row';
@@ -28,13 +31,14 @@ function RemoveAction(): ReactNode {
 }
 
 interface BookmarkRowProps {
-  summary: BookmarkSummary;
+  bookmark: Bookmark;
   onOpen: () => void;
   onRemove: () => void;
 }
 
-export function BookmarkRow({ summary, onOpen, onRemove }: BookmarkRowProps): ReactNode {
-  const { overline, title, details, imageUrl } = summary;
+export function BookmarkRow({ bookmark, onOpen, onRemove }: BookmarkRowProps): ReactNode {
+  const { overline, title, details, imageUrl } = summarizeBookmark(bookmark);
+  const isPending = useIsBookmarkPending(bookmark);
   // The row follows the finger, so the end of a swipe would otherwise count as a press.
   const [isSwiping, setIsSwiping] = useState(false);
 
@@ -49,7 +53,7 @@ export function BookmarkRow({ summary, onOpen, onRemove }: BookmarkRowProps): Re
       <View className="flex-row items-center bg-background py-2 pl-gutter pr-2">
         <Pressable
           role="button"
-          aria-label={`${title}, ${overline}, ${details}`}
+          aria-label={`${title}, ${overline}, ${details}${isPending ? ', waiting to sync' : ''}`}
           disabled={isSwiping}
           onPress={onOpen}
           className="flex-1 flex-row items-center gap-3 active:opacity-70"
@@ -62,9 +66,12 @@ export function BookmarkRow({ summary, onOpen, onRemove }: BookmarkRowProps): Re
             <Text variant="cardTitle" numberOfLines={2}>
               {title}
             </Text>
-            <Text variant="secondary" numberOfLines={1}>
-              {details}
-            </Text>
+            <View className="flex-row items-center gap-1">
+              {isPending && <PendingMark />}
+              <Text variant="secondary" numberOfLines={1} className="flex-1">
+                {details}
+              </Text>
+            </View>
           </View>
         </Pressable>
         <IconButton

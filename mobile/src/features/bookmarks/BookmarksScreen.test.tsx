@@ -96,6 +96,16 @@ it('marks a video that can no longer be played', async () => {
   expect(screen.getByText('Video unavailable · 6 places')).toBeOnTheScreen();
 });
 
+it('marks a bookmark that the server does not have yet', async () => {
+  network.stallRequests('PUT /bookmarks');
+  await renderApp();
+  await openTab('Search');
+  await pressButton(`Bookmark: ${video.title}`);
+  await openTab('Bookmarks');
+
+  expect(screen.getByRole('button', { name: /6 places, waiting to sync$/ })).toBeOnTheScreen();
+});
+
 it('leads to Search while there are no bookmarks', async () => {
   await openBookmarks();
   await pressButton('Find videos');

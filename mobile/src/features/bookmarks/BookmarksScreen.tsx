@@ -12,7 +12,6 @@ import { SkeletonGroup } from '@/shared/ui/Skeleton';
 import { useRefreshControl } from '@/shared/ui/useRefreshControl';
 
 import { BookmarkRow, BookmarkRowSkeleton } from './BookmarkRow';
-import { summarizeBookmark } from './bookmarkSummary';
 import { useBookmarkList } from './useBookmarkList';
 
 const filters = [
@@ -101,7 +100,7 @@ export function BookmarksScreen({ navigation }: TabScreenProps<'Bookmarks'>): Re
           // The key keeps a recycled cell from inheriting a removed row's swipe offset.
           <BookmarkRow
             key={item.targetId}
-            summary={summarizeBookmark(item)}
+            bookmark={item}
             onOpen={() => list.openBookmark(item)}
             onRemove={() => list.removeBookmark(item)}
           />

@@ -2,7 +2,7 @@ import { formatKindAndRegion } from '@/features/magazine/articleLabels';
 import type { Bookmark } from '@/shared/api/types';
 import { formatCount, joinDetails } from '@/shared/format/text';
 
-export interface BookmarkSummary {
+interface BookmarkSummary {
   overline: string;
   title: string;
   details: string;

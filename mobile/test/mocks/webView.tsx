@@ -1,5 +1,5 @@
 import { useImperativeHandle, type Ref } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 
 export const injectJavaScript = jest.fn();
 
@@ -7,4 +7,9 @@ export const injectJavaScript = jest.fn();
 export function WebView({ ref, ...props }: ViewProps & { ref?: Ref<unknown> }) {
   useImperativeHandle(ref, () => ({ injectJavaScript }));
   return <View {...props} />;
+}
+
+/** Returns a top-frame navigation request with the fields that the current platform sends. */
+export function createNavigationRequest(url: string) {
+  return Platform.OS === 'ios' ? { url, isTopFrame: true, navigationType: 'other' } : { url };
 }

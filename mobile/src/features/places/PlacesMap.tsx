@@ -12,6 +12,7 @@ import { MapNotice } from './MapNotice';
 import { useUserLocation } from './useUserLocation';
 
 const CONTROL_MARGIN = 10;
+const NOTICE_HEIGHT = 44;
 
 interface PlacesMapProps extends Omit<MapViewProps, 'ref' | 'userLocation'> {
   ref?: RefObject<MapViewHandle | null>;
@@ -22,6 +23,7 @@ interface PlacesMapProps extends Omit<MapViewProps, 'ref' | 'userLocation'> {
 export function PlacesMap({
   ref,
   fittedPoints,
+  insets = { top: 0, bottom: 0 },
   hasLocateButton = true,
   ...mapProps
 }: PlacesMapProps): ReactNode {
@@ -33,13 +35,14 @@ export function PlacesMap({
   const mapRef = ref ?? ownRef;
 
   const isCenteredOnUser = fittedPoints.length === 0 && userLocation !== null;
-  const bottom = (mapProps.insets?.bottom ?? 0) + CONTROL_MARGIN;
+  const bottom = insets.bottom + CONTROL_MARGIN;
   return (
     <View className="flex-1">
       <MapView
         {...mapProps}
         ref={mapRef}
         fittedPoints={isCenteredOnUser ? getSurroundingCorners(userLocation) : fittedPoints}
+        insets={isOffline ? { ...insets, bottom: bottom + NOTICE_HEIGHT } : insets}
         userLocation={userLocation}
       />
       {isOffline && (

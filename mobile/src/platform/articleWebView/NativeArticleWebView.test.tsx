@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { device } from '@test/environment';
+import { createNavigationRequest } from '@test/mocks/webView';
 
 import { NativeArticleWebView } from './NativeArticleWebView';
 
@@ -13,11 +14,10 @@ const getWebView = () => screen.getByLabelText(props.title);
 const finishLoading = () => fireEvent(getWebView(), 'load', { nativeEvent: { url: ARTICLE_URL } });
 
 /** Returns whether the web view may load `url`. */
-function requestNavigation(url: string, isTopFrame = true): boolean {
+function requestNavigation(url: string, fields = {}): boolean {
   return getWebView().props.onShouldStartLoadWithRequest({
-    url,
-    isTopFrame,
-    navigationType: 'other',
+    ...createNavigationRequest(url),
+    ...fields,
   });
 }
 
@@ -55,7 +55,7 @@ it('follows a link within the page', async () => {
 it('loads an embedded frame', async () => {
   await finishLoading();
 
-  expect(requestNavigation(OTHER_URL, false)).toBe(true);
+  expect(requestNavigation(OTHER_URL, { isTopFrame: false })).toBe(true);
 });
 
 it('opens an outside link in the browser', async () => {

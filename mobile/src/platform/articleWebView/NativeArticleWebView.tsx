@@ -4,7 +4,11 @@ import { WebView } from 'react-native-webview';
 import { useTheme } from '@/shared/theme/ThemeProvider';
 
 import { openInBrowser } from '../openInBrowser';
+import type { WebViewRequest } from '../webViewRequest';
 import type { ArticleWebViewProps } from './types';
+
+/** A number, because the library converts the name "normal" only on iOS. */
+const NORMAL_DECELERATION_RATE = 0.998;
 
 function removeFragment(url: string): string {
   return url.replace(/#.*/, '');
@@ -21,13 +25,9 @@ export function NativeArticleWebView({
   // It differs from `url` after a redirect.
   const loadedUrlRef = useRef<string | null>(null);
 
-  function handleNavigation(request: {
-    url: string;
-    isTopFrame: boolean;
-    navigationType: string;
-  }): boolean {
+  function handleNavigation(request: WebViewRequest): boolean {
     const isWebUrl = /^https?:/i.test(request.url);
-    if (!request.isTopFrame) return isWebUrl || request.url.startsWith('about:');
+    if (request.isTopFrame === false) return isWebUrl || request.url.startsWith('about:');
 
     const isRedirect = loadedUrlRef.current === null && request.navigationType !== 'click';
     const isSamePage = removeFragment(request.url) === removeFragment(loadedUrlRef.current ?? url);
@@ -43,7 +43,7 @@ export function NativeArticleWebView({
       incognito
       // The library itself opens any URL outside this list, whatever its scheme.
       originWhitelist={['*']}
-      decelerationRate="normal"
+      decelerationRate={NORMAL_DECELERATION_RATE}
       onShouldStartLoadWithRequest={handleNavigation}
       onOpenWindow={({ nativeEvent }) => openInBrowser(nativeEvent.targetUrl)}
       onLoad={({ nativeEvent }) => {

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { animateToRegion } from '@test/mocks/maps';
 
 import { categoryColors } from '@/shared/theme/tokens';
@@ -159,6 +160,16 @@ describe('marker', () => {
     await screen.rerender(createMap({ pins: [{ ...pin }] }));
 
     expect(getMarker().props).toBe(previousProps);
+  });
+
+  it.each([
+    [true, 'Market'],
+    [false, undefined],
+  ])('with a screen reader %p has the title %p', async (isEnabled, expectedTitle) => {
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(isEnabled);
+    await renderReadyMap();
+
+    expect(getMarker().props.title).toBe(expectedTitle);
   });
 
   it('stops tracking its view once it is drawn', async () => {

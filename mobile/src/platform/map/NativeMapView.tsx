@@ -11,6 +11,7 @@ import { MeasuredFrame } from './MeasuredFrame';
 import { PinMarker } from './PinMarker';
 import type { MapViewProps } from './types';
 import { getViewportSize, useCameraFit, type MeasuredMapProps } from './useCameraFit';
+import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
 
 const CAMERA_ANIMATION_MS = 350;
 const ROUTE_DASH_PATTERN = [1, 7];
@@ -20,6 +21,7 @@ function MeasuredMap(props: MeasuredMapProps): ReactNode {
   const { onPinPress, onPress, onBoundsChange } = props;
   const { colors, scheme } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
 
@@ -70,7 +72,7 @@ function MeasuredMap(props: MeasuredMapProps): ReactNode {
         />
       )}
       {pins.map((pin) => (
-        <PinMarker key={pin.id} pin={pin} onPress={onPinPress} />
+        <PinMarker key={pin.id} pin={pin} hasTitle={isScreenReaderEnabled} onPress={onPinPress} />
       ))}
     </MapView>
   );

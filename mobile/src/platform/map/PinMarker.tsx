@@ -11,6 +11,8 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 interface PinMarkerProps {
   pin: MapPin;
+  /** The map gives screen readers a marker's title, but also shows it as a callout. */
+  hasTitle: boolean;
   onPress?: (pinId: string) => void;
 }
 
@@ -18,8 +20,8 @@ interface PinMarkerProps {
  * Android draws a marker from a bitmap of its view. Tracking renews that bitmap continuously,
  * so it runs only from a change of appearance until the view has been drawn.
  */
-function TrackedMarker({ pin, onPress }: PinMarkerProps): ReactNode {
-  const appearance = [pin.color, pin.icon, pin.text, pin.size, pin.isSelected].join();
+function TrackedMarker({ pin, hasTitle, onPress }: PinMarkerProps): ReactNode {
+  const appearance = [pin.color, pin.icon, pin.text, pin.badge, pin.size, pin.isSelected].join();
   const [drawnAppearance, setDrawnAppearance] = useState<string>();
 
   useEffect(() => {
@@ -32,6 +34,7 @@ function TrackedMarker({ pin, onPress }: PinMarkerProps): ReactNode {
       accessible
       accessibilityRole="button"
       accessibilityLabel={pin.label}
+      title={hasTitle ? pin.label : undefined}
       coordinate={toCoordinate(pin)}
       anchor={CENTER_ANCHOR}
       zIndex={pin.isSelected ? 1 : 0}
@@ -47,5 +50,6 @@ function TrackedMarker({ pin, onPress }: PinMarkerProps): ReactNode {
 /** Compares `pin` by value, because a change to one pin recreates them all. */
 export const PinMarker = memo(
   TrackedMarker,
-  (previous, next) => shallowEqual(previous.pin, next.pin) && previous.onPress === next.onPress,
+  ({ pin: previousPin, ...previous }, { pin: nextPin, ...next }) =>
+    shallowEqual(previousPin, nextPin) && shallowEqual(previous, next),
 );

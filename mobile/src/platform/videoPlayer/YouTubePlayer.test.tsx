@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { device } from '@test/environment';
-import { injectJavaScript } from '@test/mocks/webView';
+import { createNavigationRequest, injectJavaScript } from '@test/mocks/webView';
 
 import type { VideoPlayerHandle } from './types';
 import { READY_TIMEOUT_MS, YouTubePlayer } from './YouTubePlayer';
@@ -113,6 +113,6 @@ it.each([
 it('opens a link from the player outside the app', () => {
   const url = 'https://www.youtube.com/watch?v=aB3_dE6-gH9';
 
-  expect(getWebView().props.onShouldStartLoadWithRequest({ url, isTopFrame: true })).toBe(false);
+  expect(getWebView().props.onShouldStartLoadWithRequest(createNavigationRequest(url))).toBe(false);
   expect(device.openedUrls).toEqual([url]);
 });

@@ -13,6 +13,7 @@ import { fixedColors } from '@/shared/theme/tokens';
 import { Picture } from '@/shared/ui/Picture';
 
 import { openInBrowser } from '../openInBrowser';
+import type { WebViewRequest } from '../webViewRequest';
 import { getPlayerFailure, parsePlayerMessage } from './playerMessages';
 import { createPlayerPage, PLAYER_ORIGIN } from './playerPage';
 import type { VideoPlayerProps } from './types';
@@ -20,7 +21,7 @@ import type { VideoPlayerProps } from './types';
 /** A private or deleted video may produce neither `ready` nor `error`. */
 export const READY_TIMEOUT_MS = 15_000;
 
-function handleNavigation({ url, isTopFrame }: { url: string; isTopFrame: boolean }): boolean {
+function handleNavigation({ url, isTopFrame = true }: WebViewRequest): boolean {
   const isPlayerPage = [PLAYER_ORIGIN, `${PLAYER_ORIGIN}/`, 'about:blank'].includes(url);
   if (isPlayerPage || !isTopFrame) return true;
   openInBrowser(url);

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PlacesMap } from '@/features/places/PlacesMap';
 import type { MapPin } from '@/platform/map/types';
+import { useIsOffline } from '@/shared/sync/useSyncStatus';
 import { categoryColors, floatingShadow } from '@/shared/theme/tokens';
 
 import { getFirstAppearances, type TimelineEntry } from './timeline';
@@ -27,6 +28,7 @@ export function TimelineMap({
   children,
 }: TimelineMapProps): ReactNode {
   const bottom = useSafeAreaInsets().bottom + ROW_MARGIN;
+  const isOffline = useIsOffline();
   const places = timeline.map(({ place }) => place);
   const pins = getFirstAppearances(timeline).map(({ place, pinNumber }): MapPin => ({
     id: place.id,
@@ -49,6 +51,8 @@ export function TimelineMap({
   return (
     <View className="flex-1">
       <PlacesMap
+        // The offline banner and notice take part of the map's space, so it must fit again.
+        key={String(isOffline)}
         label="Map of this video’s places"
         pins={pins}
         fittedPoints={places}

@@ -36,7 +36,7 @@ function ToastCard({
 }: ToastOptions & { message: string }): ReactNode {
   return (
     <View
-      className="mx-gutter min-h-12 flex-row items-center gap-2.5 rounded-row bg-primary px-4"
+      className="mx-gutter min-h-12 flex-row items-center gap-2.5 rounded-row border border-subtle-foreground bg-primary px-4"
       style={floatingShadow}
     >
       <Icon name={toneIcons[tone]} color="primary-foreground" />

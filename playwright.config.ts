@@ -35,6 +35,12 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
+    {
+      name: 'benchmark',
+      testDir: 'benchmarks/screens',
+      testMatch: '*.benchmark.ts',
+      fullyParallel: false,
+    },
     ...screenshotProjects.map((project) => ({ ...project, testMatch: '*.capture.ts' })),
   ],
 });

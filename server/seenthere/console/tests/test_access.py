@@ -80,6 +80,12 @@ def test_an_account_added_by_a_superuser_is_an_editor(superuser_client):
     assert editor.check_password(password)
 
 
+def test_an_editor_needs_a_password(superuser_client):
+    superuser_client.post(get_admin_url(User, "add"), {"email": "hana@example.com"})
+
+    assert not User.objects.filter(email="hana@example.com").exists()
+
+
 def test_a_superuser_revokes_console_access(superuser_client):
     editor = UserFactory(is_staff=True)
 

@@ -176,7 +176,7 @@ p > .link,
 }
 
 .summary-text > *,
-.content-card > strong {
+.content-card > :is(strong, .heading) {
   display: -webkit-box;
   overflow: hidden;
   max-width: 52ch;

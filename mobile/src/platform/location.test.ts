@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+
 import { device } from '@test/environment';
 
 import { getLocationIfGranted, promptForLocation } from './location';

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AddToPlanSheet } from '@/features/plans/addToPlan/AddToPlanSheet';
 import { createPlanItem } from '@/features/videos/planItem';
@@ -7,6 +7,9 @@ import type { PlaceAppearance, PlaceSummary } from '@/shared/api/types';
 import { Button } from '@/shared/ui/Button';
 
 import { useOpenInMaps } from './useOpenInMaps';
+
+/** In a narrower window, the two buttons share a row only without their icons. */
+const MIN_WIDTH_FOR_ICONS = 350;
 
 interface SpotActionsProps {
   place: PlaceSummary;
@@ -17,11 +20,12 @@ interface SpotActionsProps {
 export function SpotActions({ place, appearance }: SpotActionsProps): ReactNode {
   const { openInMaps, mapsSheet } = useOpenInMaps();
   const [isAdding, setIsAdding] = useState(false);
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   return (
     <View className="flex-row flex-wrap gap-2">
       <Button
         label="Open in maps"
-        icon="navigate-outline"
+        icon={hasIcons ? 'navigate-outline' : undefined}
         variant="secondary"
         size="small"
         onPress={() => openInMaps(place)}
@@ -29,7 +33,7 @@ export function SpotActions({ place, appearance }: SpotActionsProps): ReactNode 
       />
       <Button
         label="Add to plan"
-        icon="add"
+        icon={hasIcons ? 'add' : undefined}
         size="small"
         onPress={() => setIsAdding(true)}
         className="grow"

@@ -30,12 +30,15 @@ export function SpotVideos({ placeId, action }: SpotVideosProps): ReactNode {
     );
   }
   return (
-    <SkeletonGroup label="Loading related videos" className="flex-row items-center gap-3">
-      <Skeleton className={THUMBNAIL_CLASS} />
-      <View className="flex-1 gap-2">
-        <Skeleton className="h-4 rounded-full" />
-        <Skeleton className="h-3 w-1/2 rounded-full" />
+    <SkeletonGroup label="Loading related videos">
+      <View className="flex-row items-center gap-3">
+        <Skeleton className={THUMBNAIL_CLASS} />
+        <View className="flex-1 gap-2">
+          <Skeleton className="h-4 rounded-full" />
+          <Skeleton className="h-3 w-1/2 rounded-full" />
+        </View>
       </View>
+      <Skeleton className="mb-2 mt-4 h-3 w-28 rounded-full" />
     </SkeletonGroup>
   );
 }

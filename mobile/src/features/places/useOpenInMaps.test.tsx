@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
+
+import type { Place } from '@/shared/api/types';
 import { openVideo, pressButton } from '@test/actions';
 import { device, server } from '@test/environment';
 import { places, videos } from '@test/fixtures';
 import { renderApp, restartApp } from '@test/renderApp';
-
-import type { Place } from '@/shared/api/types';
 
 const pressOpenInMaps = () => pressButton('Open in maps: Dongmun Market');
 

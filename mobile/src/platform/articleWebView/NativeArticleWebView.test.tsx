@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+
 import { device } from '@test/environment';
 import { createNavigationRequest } from '@test/mocks/webView';
 

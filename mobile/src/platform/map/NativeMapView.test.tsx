@@ -1,9 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { animateToRegion } from '@test/mocks/maps';
 
 import { categoryColors } from '@/shared/theme/tokens';
+import { animateToRegion } from '@test/mocks/maps';
 
 import { NativeMapView } from './NativeMapView';
 import type { MapViewHandle, MapViewProps } from './types';

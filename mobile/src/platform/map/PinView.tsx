@@ -10,14 +10,19 @@ import type { MapPin } from './types';
 const DEFAULT_DIAMETER = 28;
 const SELECTED_DIAMETER_INCREASE = 12;
 /** Android clips a marker to its view, so the view includes the shadow and the badge. */
-const SHADOW_MARGIN = 5;
+const FRAME_MARGIN = 6;
+/** Keeps the badge clear of a small pin's icon. */
+const MIN_BADGED_FRAME_SIZE = 50;
 const boxShadow = `0 1px 4px ${applyOpacity(fixedColors.scrim, 0.35)}`;
 
 export function PinView({ pin }: { pin: MapPin }): ReactNode {
   const { badge, color, icon, text, isSelected, size = DEFAULT_DIAMETER } = pin;
   const diameter = isSelected ? size + SELECTED_DIAMETER_INCREASE : size;
-  const frameSize = Math.max(diameter + 2 * SHADOW_MARGIN, MIN_TOUCH_TARGET);
-  const badgeInset = (frameSize - diameter) / 2 - SHADOW_MARGIN;
+  const frameSize = Math.max(
+    diameter + 2 * FRAME_MARGIN,
+    badge ? MIN_BADGED_FRAME_SIZE : MIN_TOUCH_TARGET,
+  );
+
   return (
     <View
       collapsable={false}
@@ -42,10 +47,10 @@ export function PinView({ pin }: { pin: MapPin }): ReactNode {
       </View>
       {badge ? (
         <View
-          className="absolute h-[18px] justify-center rounded-full bg-white px-1"
-          style={{ top: badgeInset, right: badgeInset, boxShadow }}
+          className="absolute right-px top-px h-4 justify-center rounded-full bg-white px-1"
+          style={{ boxShadow }}
         >
-          <Text variant="caption" color="scrim" allowFontScaling={false} style={{ fontSize: 11 }}>
+          <Text variant="caption" color="scrim" allowFontScaling={false} style={{ fontSize: 10 }}>
             {badge}
           </Text>
         </View>

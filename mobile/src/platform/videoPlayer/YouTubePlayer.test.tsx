@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
+
 import { device } from '@test/environment';
 import { createNavigationRequest, injectJavaScript } from '@test/mocks/webView';
 

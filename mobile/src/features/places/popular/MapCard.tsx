@@ -19,10 +19,10 @@ export function MapCard({ footer, children }: MapCardProps): ReactNode {
       className="rounded-card border border-outline bg-card"
       style={{ ...floatingShadow, maxHeight }}
     >
-      <ScrollView alwaysBounceVertical={false} contentContainerClassName="px-4 pb-3 pt-4">
+      <ScrollView alwaysBounceVertical={false} contentContainerClassName="px-4 pb-2 pt-4">
         {children}
       </ScrollView>
-      <View className="px-3 pb-3">{footer}</View>
+      <View className="px-3 pb-3 pt-1.5">{footer}</View>
     </View>
   );
 }

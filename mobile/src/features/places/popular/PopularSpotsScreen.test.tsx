@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
+
+import { fitCamera, getVisibleBounds } from '@/shared/geo/camera';
+import type { LatLng } from '@/shared/geo/coordinates';
+import { getDistanceKm } from '@/shared/geo/distance';
+import { getBounds, getBoundsCenter, getBoundsCorners } from '@/shared/geo/viewport';
 import { pressButton, pressCard, pressControl, runOutsideApp } from '@test/actions';
 import { device, network, server } from '@test/environment';
 import { mina, places, regions, videos } from '@test/fixtures';
 import { renderApp } from '@test/renderApp';
 import { seedPlaces, seedPlan } from '@test/seed';
 import { getMap } from '@test/standIns';
-
-import { fitCamera, getVisibleBounds } from '@/shared/geo/camera';
-import type { LatLng } from '@/shared/geo/coordinates';
-import { getDistanceKm } from '@/shared/geo/distance';
-import { getBounds, getBoundsCenter, getBoundsCorners } from '@/shared/geo/viewport';
 
 const SPOTS_REQUEST = 'GET /popular-spots';
 const MAP_SIZE = { width: 390, height: 600 };

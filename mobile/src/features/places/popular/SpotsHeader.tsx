@@ -26,9 +26,10 @@ export function SpotsHeader({ selectedCategory, onSelectCategory }: SpotsHeaderP
       <LinearGradient
         colors={[
           colors.background,
-          applyOpacity(colors.background, 0.8),
+          applyOpacity(colors.background, 0.9),
           applyOpacity(colors.background, 0),
         ]}
+        locations={[0, 0.66, 1]}
         style={StyleSheet.absoluteFill}
       />
       <OfflineBanner />

@@ -41,7 +41,7 @@ interface TimelineProgressProps {
 export function TimelineProgress({ timeline, positionSec }: TimelineProgressProps): ReactNode {
   const gap = timeline.length > MAX_SPACED_SEGMENT_COUNT ? 1 : 3;
   return (
-    <View aria-hidden className="mx-gutter mt-2 h-1 flex-row" style={{ gap }}>
+    <View aria-hidden className="mx-gutter mb-1 mt-2 h-1 flex-row" style={{ gap }}>
       {timeline.map((entry) => (
         <Segment key={entry.index} entry={entry} positionSec={positionSec} />
       ))}

@@ -9,7 +9,7 @@ import { Text } from '@/shared/ui/Text';
 export function VideoHeading({ video }: { video: Video }): ReactNode {
   const [firstMood] = video.moods;
   return (
-    <View className="px-gutter pt-3">
+    <View className="px-gutter pt-2">
       <Text variant="overline" numberOfLines={1}>
         {joinDetails(
           video.regionName,

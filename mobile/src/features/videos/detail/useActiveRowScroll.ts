@@ -33,7 +33,10 @@ export function useActiveRowScroll(
     if (!row || height === 0 || Date.now() - draggedAt < DRAG_COOLDOWN_MS) return;
 
     const minOffset = row.y + row.height + bottomPadding - height;
-    const y = Math.min(Math.max(offset, minOffset), row.y - TOOLBAR_HEIGHT);
+    // Scrolling down passes the whole heading, so that it is not left half visible.
+    const headingHeight = (rowLayoutsRef.current.get(0) ?? row).y - TOOLBAR_HEIGHT;
+    const targetOffset = offset < minOffset ? Math.max(minOffset, headingHeight) : offset;
+    const y = Math.min(targetOffset, row.y - TOOLBAR_HEIGHT);
     if (y !== offset) scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
   }
 

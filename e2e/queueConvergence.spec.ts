@@ -99,7 +99,14 @@ test('three queues converge through disconnections, lost replies and restarts', 
   });
   // `--repeat-each` spreads a long run over several workers, each with a seed of its own.
   const seed = SEED + test.info().repeatEachIndex;
-  await fc.assert(property, { numRuns: SEQUENCE_COUNT, seed, includeErrorInReport: true });
+  await fc.assert(property, {
+    numRuns: SEQUENCE_COUNT,
+    seed,
+    includeErrorInReport: true,
+    // Shrinking must stop before the test's timeout, which would hide the counterexample.
+    interruptAfterTimeLimit: test.info().timeout / 2,
+    markInterruptAsFailure: true,
+  });
 
   console.info({ sequences: SEQUENCE_COUNT, seed, ...totals });
   expect(totals.replayed, 'the sequences include retries of accepted writes').toBeGreaterThan(0);

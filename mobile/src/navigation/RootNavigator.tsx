@@ -33,7 +33,8 @@ export function RootNavigator(): ReactNode {
   const { user } = useSession();
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      // From iOS 26, the back swipe otherwise starts anywhere, and competes with maps and pagers.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       screenLayout={({ route, children }) => (
         <ScreenLayout routeName={route.name}>{children}</ScreenLayout>
       )}

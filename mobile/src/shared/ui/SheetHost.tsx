@@ -1,5 +1,13 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { createContext, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import {
+  createContext,
+  useEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { View } from 'react-native';
 
 export const SetOpenSheetCountContext = createContext<Dispatch<SetStateAction<number>>>(() => {});
@@ -7,10 +15,18 @@ export const SetOpenSheetCountContext = createContext<Dispatch<SetStateAction<nu
 /** Presents the sheets of one screen, and hides the screen from screen readers while one is open. */
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   const [openSheetCount, setOpenSheetCount] = useState(0);
+  const hasOpenSheet = openSheetCount > 0;
+  const navigation = useNavigation();
+
+  // The iOS back swipe would close the screen under the sheet, and with it any typed text.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: !hasOpenSheet });
+  }, [navigation, hasOpenSheet]);
+
   return (
     <SetOpenSheetCountContext value={setOpenSheetCount}>
       <BottomSheetModalProvider>
-        <View aria-hidden={openSheetCount > 0} collapsable={false} className="flex-1">
+        <View aria-hidden={hasOpenSheet} collapsable={false} className="flex-1">
           {children}
         </View>
       </BottomSheetModalProvider>

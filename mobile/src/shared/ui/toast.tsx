@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 
@@ -75,9 +75,11 @@ export function showToast(message: string, options: ToastOptions = {}): void {
       action.onPress();
     },
   };
+  // The keyboard would cover a toast at the bottom.
+  const position = Keyboard.isVisible() ? 'top-center' : options.position;
   const toastId: string | number = toast.custom(
     <ToastCard {...options} message={message} action={dismissingAction} />,
-    { duration: durationMs, position: options.position },
+    { duration: durationMs, position },
   );
   AccessibilityInfo.announceForAccessibility(description ? `${message} ${description}` : message);
 }
@@ -85,5 +87,13 @@ export function showToast(message: string, options: ToastOptions = {}): void {
 /** Toasts appear at the bottom, because nothing may cover the video player. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  return <Toaster position="bottom-center" offset={insets.bottom + BOTTOM_OFFSET} gap={8} />;
+  return (
+    <Toaster
+      position="bottom-center"
+      offset={insets.bottom + BOTTOM_OFFSET}
+      gap={8}
+      // The iOS overlay is modal for VoiceOver, which could then reach nothing but the toast.
+      fullWindowOverlay={false}
+    />
+  );
 }

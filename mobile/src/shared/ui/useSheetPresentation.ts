@@ -1,6 +1,6 @@
 import type { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { useContext, useEffect, useRef, type RefObject } from 'react';
+import { useContext, useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 
 import { SetOpenSheetCountContext } from './SheetHost';
@@ -23,14 +23,16 @@ export function useSheetPresentation(onClose: () => void): SheetPresentation {
     return () => setOpenSheetCount((count) => count - 1);
   }, [setOpenSheetCount]);
 
+  // The newest listener gets the press, so subscribing again would put a covered sheet first.
+  const closeSheet = useEffectEvent(onClose);
   useEffect(() => {
     if (!isFocused) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      closeSheet();
       return true;
     });
     return () => subscription.remove();
-  }, [isFocused, onClose]);
+  }, [isFocused]);
 
   function handleDismiss(): void {
     // The modal also reports the end of its exit animation after an unmount. By then `onClose`

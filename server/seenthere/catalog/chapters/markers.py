@@ -1,27 +1,27 @@
 """Finds the timestamps of a description that are positions in the video, not times of day."""
 
 import re
+from collections import Counter
+from collections.abc import Iterator
 from dataclasses import dataclass
 from itertools import pairwise
 
+from seenthere.catalog.chapters.addresses import split_name_and_address
+from seenthere.catalog.chapters.lines import contains_time, split_line
 from seenthere.catalog.chapters.names import clean_name
 from seenthere.catalog.chapters.terms import (
-    CLOCK_PREFIX,
-    CLOCK_SUFFIX,
     CREDITS_HEADING,
     HOURS_HEADING,
     OPENING_HOURS_TERM,
     SCHEDULE_TERM,
+    TIMETABLE_HEADING,
 )
-from seenthere.catalog.timestamps import TIMESTAMP_PATTERN, parse_timestamp
+from seenthere.catalog.timestamps import parse_timestamp
 
-TIME_OR_RANGE = re.compile(
-    rf"(?<![0-9])(?<![0-9]:)(?P<start>{TIMESTAMP_PATTERN})(?!:?[0-9])"
-    rf"(?:[\])]? ?(?:[-–—−~〜→]|to|부터|から) ?(?:익일|새벽|翌)? ?[\[(]?"
-    rf"(?P<end>{TIMESTAMP_PATTERN})(?!:?[0-9]))?"
-)
 MAX_LINE_DISTANCE = 7
 MIDNIGHT_AS_SECONDS = parse_timestamp("24:00")
+DAWN_AS_SECONDS = parse_timestamp("5:00")
+WORKING_DAY_AS_SECONDS = parse_timestamp("6:00")
 
 
 @dataclass(frozen=True)
@@ -33,16 +33,13 @@ class Marker:
     end_sec: int | None
     text: str
     leads_line: bool
+    starts_paragraph: bool
     resembles_schedule: bool
 
 
 def find_markers(lines: list[str]) -> list[Marker]:
     """Return the markers of `lines` that denote chapters, in the order of the text."""
     return _drop_mentions(_drop_schedules(_read_markers(lines)))
-
-
-def contains_time(line: str) -> bool:
-    return TIME_OR_RANGE.search(line) is not None
 
 
 def _drop_schedules(markers: list[Marker]) -> list[Marker]:
@@ -60,7 +57,14 @@ def _drop_mentions(markers: list[Marker]) -> list[Marker]:
     leading = {marker for marker in markers if marker.leads_line}
     if len(leading) < 3:
         return markers
-    links = [pair for pair in pairwise(markers) if _continues_list(*pair)]
+    # Several times on a line apart from the list are a timetable, such as `Ferry 8:00, 10:30`.
+    time_counts = Counter(marker.line_index for marker in markers)
+    links = [
+        (earlier, later)
+        for earlier, later in pairwise(markers)
+        if _continues_list(earlier, later)
+        and (time_counts[later.line_index] == 1 or later.line_index - earlier.line_index <= 1)
+    ]
     accepted = _add_linked_markers(leading, links)
     return [marker for marker in markers if marker in accepted]
 
@@ -76,23 +80,47 @@ def _add_linked_markers(markers: set[Marker], links: list[tuple[Marker, Marker]]
 
 def _read_markers(lines: list[str]) -> list[Marker]:
     markers: list[Marker] = []
-    is_in_credits = is_in_hours = False
+    heading, is_below_chapters = "", False
     for line_index, line in enumerate(lines):
         if not contains_time(line):
-            is_in_credits = CREDITS_HEADING.fullmatch(line) is not None
-            is_in_hours = HOURS_HEADING.search(line) is not None
-        if is_in_credits:
+            is_below_chapters = bool(markers)
+            # Above the chapters, a heading and a blank line are more likely an empty section.
+            heading = lines[line_index - 1] if is_below_chapters and not line else line
             continue
-        for match, before, after in _split_line(line):
-            text = f"{before} {after}"
-            name = clean_name(text)
-            if OPENING_HOURS_TERM.fullmatch(name) or (is_in_hours and not name):
-                continue
-            start_sec, end_sec = _parse_range(match)
-            leads_line = not clean_name(before)
-            is_doubtful = _resembles_schedule(match, name, leads_line=leads_line)
-            markers.append(Marker(line_index, start_sec, end_sec, text, leads_line, is_doubtful))
+        for marker in _read_line(lines, line_index):
+            is_hours = HOURS_HEADING.search(heading) and not clean_name(marker.text)
+            is_round = marker.start_sec % 5 == 0
+            is_timetable = is_below_chapters and is_round and TIMETABLE_HEADING.search(heading)
+            if not (is_hours or is_timetable or CREDITS_HEADING.fullmatch(heading)):
+                markers.append(marker)
     return markers
+
+
+def _read_line(lines: list[str], line_index: int) -> Iterator[Marker]:
+    next_line = next(filter(contains_time, lines[line_index + 1 :]), "")
+    segments = split_line(lines[line_index], next_line)
+    if not segments:
+        return
+    first_match, first_label, _ = segments[0]
+    leads_line = _starts_list_line(first_match, first_label)
+    for match, before, after in segments:
+        text = f"{before} {after}"
+        name, _ = split_name_and_address(text)
+        if not OPENING_HOURS_TERM.fullmatch(name):
+            yield Marker(
+                line_index,
+                *_parse_range(match),
+                text=text,
+                leads_line=leads_line,
+                starts_paragraph=line_index == 0 or not lines[line_index - 1],
+                resembles_schedule=_resembles_schedule(match, name, leads_line=leads_line),
+            )
+
+
+def _starts_list_line(first: re.Match[str], name_before: str) -> bool:
+    """Return whether no name precedes a line's `first` time. A heading may precede `0:00`."""
+    is_zero = parse_timestamp(first["start"]) == 0
+    return not clean_name(name_before if is_zero else first.string[: first.start()])
 
 
 def _parse_range(match: re.Match[str]) -> tuple[int, int | None]:
@@ -105,47 +133,13 @@ def _resembles_schedule(match: re.Match[str], name: str, *, leads_line: bool) ->
     opens_list = start_sec == 0 and leads_line and end_sec != MIDNIGHT_AS_SECONDS
     if opens_list or start_sec > MIDNIGHT_AS_SECONDS:
         return False
-    if end_sec is not None and start_sec % 10 == end_sec % 10 == 0:
-        return True
+    if end_sec is not None and not start_sec < end_sec < DAWN_AS_SECONDS:
+        step = 5 if abs(end_sec - start_sec) >= WORKING_DAY_AS_SECONDS else 10
+        if start_sec % step == end_sec % step == 0:
+            return True
     if end_sec is None and (f"({match[0]})" in match.string or f"[{match[0]}]" in match.string):
         return False
     return SCHEDULE_TERM.search(name) is not None and (start_sec % 5 == 0 or not leads_line)
-
-
-def _split_line(line: str) -> list[tuple[re.Match[str], str, str]]:
-    """Return each timestamp of `line` with the text before and after it that it labels."""
-    matches = [match for match in TIME_OR_RANGE.finditer(line) if not _is_clock_time(match)]
-    if not matches:
-        return []
-    first = matches[0]
-    head, tail = line[: first.start()], line[matches[-1].end() :]
-    if HOURS_HEADING.search(head):
-        return []
-    gaps = [line[left.end() : right.start()] for left, right in pairwise(matches)]
-    has_trailing_hours = any(match["end"] for match in matches[1:]) and not first["end"]
-    if not gaps or has_trailing_hours or _lists_schedule(line, matches):
-        return [(first, head, line[first.end() :])]
-    if not any(clean_name(gap) for gap in gaps):
-        return [(match, head, tail) for match in matches]
-    if clean_name(tail):
-        return [(match, "", text) for match, text in zip(matches, [*gaps, tail], strict=True)]
-    return [(match, text, "") for match, text in zip(matches, [head, *gaps], strict=True)]
-
-
-def _lists_schedule(line: str, matches: list[re.Match[str]]) -> bool:
-    if parse_timestamp(matches[0]["start"]) == 0:
-        return False
-    are_round = all(parse_timestamp(match["start"]) % 5 == 0 for match in matches[1:])
-    before_first = line[: matches[0].start()]
-    return SCHEDULE_TERM.search(line if are_round else before_first) is not None
-
-
-def _is_clock_time(match: re.Match[str]) -> bool:
-    line = match.string
-    return bool(
-        CLOCK_PREFIX.search(line, max(0, match.start() - 12), match.start())
-        or CLOCK_SUFFIX.match(line, match.end())
-    )
 
 
 def _continues_list(earlier: Marker, later: Marker) -> bool:
@@ -158,6 +152,7 @@ def _continues_in_same_form(earlier: Marker, later: Marker) -> bool:
         return True
     if (earlier.end_sec is None) != (later.end_sec is None):
         return False
-    # Opening hours have the layout `Name 3:15` too, so there only adjacent lines form a list.
+    # Opening hours have the layout `Name 3:15` too, but they follow a place's other details.
     are_adjacent = later.line_index - earlier.line_index <= 1
-    return _continues_list(earlier, later) and (later.leads_line or are_adjacent)
+    is_list_item = later.leads_line or later.starts_paragraph or are_adjacent
+    return is_list_item and _continues_list(earlier, later)

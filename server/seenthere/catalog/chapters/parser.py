@@ -1,11 +1,13 @@
 """Assembles chapters from the timestamps of a description and the lines around them."""
 
 from dataclasses import dataclass
-from itertools import takewhile
+from itertools import groupby, takewhile
 
 from seenthere.catalog.chapters.addresses import extract_address, split_name_and_address
-from seenthere.catalog.chapters.markers import Marker, contains_time, find_markers
+from seenthere.catalog.chapters.lines import contains_time
+from seenthere.catalog.chapters.markers import Marker, find_markers
 from seenthere.catalog.chapters.names import clean_name, is_attribution, remove_decoration
+from seenthere.catalog.chapters.notations import standardize_times
 
 MAX_DETAIL_LINE_COUNT = 5
 
@@ -21,9 +23,11 @@ def parse_chapters(description: str) -> list[Chapter]:
     """Return the chapters that `description` lists, ordered by `start_sec`."""
     # A line that held only a link or emoji keeps a placeholder, since a blank line ends a block.
     lines = [line.strip() and (remove_decoration(line) or "-") for line in description.splitlines()]
+    lines = standardize_times(lines)
     markers = find_markers(lines)
     marker_indexes = {marker.line_index for marker in markers}
     names_precede = _do_names_precede_times(markers, lines)
+    address_by_name = _index_listed_addresses(lines, marker_indexes)
 
     chapters = []
     for marker in markers:
@@ -34,12 +38,42 @@ def parse_chapters(description: str) -> list[Chapter]:
             if title_index is None:
                 continue
             title = lines[title_index]
-            details = _get_detail_lines(max(title_index, marker.line_index), lines, marker_indexes)
+            details = _get_detail_lines(title_index, lines, marker_indexes) + details
         name, address = split_name_and_address(title)
         address = address or next(filter(None, map(extract_address, details)), "")
         if not is_attribution(name):
+            address = address or address_by_name.get(name.casefold(), "")
             chapters.append(Chapter(marker.start_sec, name, address))
-    return sorted(dict.fromkeys(chapters), key=lambda chapter: chapter.start_sec)
+    return _merge_repeated_lists(chapters)
+
+
+def _merge_repeated_lists(chapters: list[Chapter]) -> list[Chapter]:
+    """Sort `chapters`. Of a time that several lists have, keep the entry with the most addresses.
+
+    Creators repeat their list in another language, or with the details of each place.
+    """
+    entries_by_time: dict[int, list[list[Chapter]]] = {}
+    for start_sec, entry in groupby(chapters, key=lambda chapter: chapter.start_sec):
+        entries_by_time.setdefault(start_sec, []).append(list(dict.fromkeys(entry)))
+    return [
+        chapter
+        for _, entries in sorted(entries_by_time.items())
+        for chapter in max(entries, key=lambda entry: sum(bool(item.address) for item in entry))
+    ]
+
+
+def _index_listed_addresses(lines: list[str], marker_indexes: set[int]) -> dict[str, str]:
+    """Key the addresses that are listed apart from the chapters by their case-folded name."""
+    address_by_name = {}
+    for index, line in enumerate(lines):
+        if index in marker_indexes or not (address := extract_address(line)):
+            continue
+        name, address_after_name = split_name_and_address(line)
+        if address_after_name:
+            address_by_name[name.casefold()] = address_after_name
+        elif index > 0:
+            address_by_name[clean_name(lines[index - 1]).casefold()] = address
+    return address_by_name
 
 
 def _get_detail_lines(line_index: int, lines: list[str], marker_indexes: set[int]) -> list[str]:
@@ -65,9 +99,13 @@ def _find_title_index(line_index: int, lines: list[str], step: int) -> int | Non
 def _do_names_precede_times(markers: list[Marker], lines: list[str]) -> bool:
     """Decide once for the whole list, because a line between two times could name either."""
     indexes = [marker.line_index for marker in markers if not clean_name(marker.text)]
-    above_count = sum(_is_title(index - 1, lines) for index in indexes)
-    below_count = sum(_is_title(index + 1, lines) for index in indexes)
+    above_count = sum(_has_title_in_block(index, lines, -1) for index in indexes)
+    below_count = sum(_has_title_in_block(index, lines, 1) for index in indexes)
     return above_count > below_count
+
+
+def _has_title_in_block(line_index: int, lines: list[str], step: int) -> bool:
+    return _find_title_index(line_index, lines, step) is not None and lines[line_index + step] != ""
 
 
 def _is_title(index: int, lines: list[str]) -> bool:

@@ -6,7 +6,9 @@ CLOCK_PREFIX = re.compile(
     r"(?:\b[ap]\.?m\.?|오전|오후|午前|午後|上午|下午|早上|晚上|[0-9]{4}(?:[-./][0-9]{1,2}){2}) ?$",
     re.IGNORECASE,
 )
-CLOCK_SUFFIX = re.compile(r" ?(?:[ap]\.?m|[AP]\.?M|Uhr|[KJEP]ST|GMT|UTC)(?![A-Za-z])")
+CLOCK_SUFFIX = re.compile(
+    r" ?(?:[ap]\.?m|[AP]\.?M|Uhr|[KJEP]ST|CET|GMT|UTC)(?![A-Za-z])|[発着](?:の|\b)"
+)
 # These also occur in chapter names, so they only cast doubt.
 SCHEDULE_TERM = re.compile(
     r"\b(?:hours?|open(?:s|ing times?)?|clos(?:e[sd]?|ing)|daily|every ?day|week(?:day|end)s?"
@@ -25,13 +27,16 @@ HOURS_HEADING = re.compile(
     r"|営業時間|营业时间|營業時間)\W*$",
     re.IGNORECASE,
 )
+TIMETABLE_HEADING = re.compile(
+    r"(?:itinerary|schedule|timetable|일정표|スケジュール|行程表)\W*$", re.IGNORECASE
+)
 OPENING_HOURS_TERM = re.compile(
     r"(?:opening |business )?hours|last order|l\.?o\.?"
     r"|(?:영업|운영) ?시간|라스트 ?오더|브레이크 ?타임|営業時間",
     re.IGNORECASE,
 )
 CREDITS_HEADING = re.compile(
-    r"\W*(?:\w+ )?(?:출처|credits?|bgm|music(?: used)?|tracklist|배경 ?음악|使用楽?曲)"
-    r"(?: ?(?:정보|list|info))?\W*",
+    r"\W*(?:\w+ )?(?:출처|credits?|bgm|music|songs|tracklist|(?:배경 ?)?음악|使用楽?曲"
+    r"|(?:背景)?音[楽乐樂])(?: ?(?:정보|list|info|used))?(?: in this video)?\W*",
     re.IGNORECASE,
 )

@@ -1,10 +1,7 @@
 """Cell parsers. Each raises `ValueError` with a message for the editor."""
 
 import re
-import unicodedata
 from collections.abc import Callable
-from contextlib import suppress
-from datetime import UTC, datetime
 from functools import cache
 from typing import Any, cast
 
@@ -14,11 +11,22 @@ from seenthere.catalog.choices import Category, Mood, TripLength
 from seenthere.catalog.search import normalize_name
 from seenthere.catalog.timestamps import parse_timestamp
 
-DECIMAL_DEGREES = re.compile(r"'?([-+]?[0-9]*[.,]?[0-9]+(?:[eE][-+]?[0-9]+)?) ?°?")
-YEAR_FIRST_DATE = re.compile(
-    r"(\d{4})(?:[-./년] ?(\d{1,2})[-./월] ?(\d{1,2})[.일]?|(\d{2})(\d{2}))(?:[T ].*)?"
-)
+NIGHT_COUNT = re.compile(r"([0-9]{1,2}) ?(?:박(?: ?[0-9]{1,2} ?일)?|nights?)", re.IGNORECASE)
 SECONDS_PER_DAY = 24 * 60 * 60
+SYNONYMS_BY_CHOICE = {
+    "food": "restaurant 음식 음식점 식당 맛집 먹방",
+    "cafe": "coffee 카페",
+    "sight": "attraction sightseeing 관광 관광지 명소 관광명소",
+    "stay": "hotel accommodation 숙소 숙박 호텔",
+    "shop": "shopping 쇼핑",
+    "nature": "자연",
+    "other": "기타",
+    "healing": "힐링",
+    "activity": "액티비티",
+    "city": "도시 도심",
+    "romantic": "로맨틱",
+    "day": "당일 당일치기",
+}
 
 
 def build_text_parser(model: type[models.Model], field_name: str) -> Callable[[str], str]:
@@ -33,34 +41,10 @@ def build_text_parser(model: type[models.Model], field_name: str) -> Callable[[s
     return parse_text
 
 
-def parse_degrees(text: str) -> float:
-    """Accept a decimal point or comma. The limit of a latitude is checked with its longitude."""
-    match = DECIMAL_DEGREES.fullmatch(unicodedata.normalize("NFKC", text).replace("−", "-"))
-    if match is None:
-        raise ValueError(f"“{text}” is not a number in decimal degrees, such as 33.4581.")
-    degrees = float(match[1].replace(",", "."))
-    if abs(degrees) > 180:
-        raise ValueError(
-            f"“{text}” is not in degrees. Convert projected coordinates, "
-            "such as TM or KATEC, to WGS 84 latitude and longitude."
-        )
-    return degrees
-
-
 def parse_start_time(text: str) -> int:
     seconds = parse_timestamp(text)
     # Excel rewrites a typed 25:30 as 25:30:00, and no video is a day long.
     return seconds // 60 if seconds >= SECONDS_PER_DAY and seconds % 60 == 0 else seconds
-
-
-def parse_date(text: str) -> datetime:
-    """Accept only dates that start with the year, since 04/05/2025 has two readings."""
-    if match := YEAR_FIRST_DATE.fullmatch(text):
-        year, month, day = map(int, filter(None, match.groups()))
-        with suppress(ValueError):
-            # Noon keeps the calendar date the same in nearly every time zone.
-            return datetime(year, month, day, 12, tzinfo=UTC)
-    raise ValueError(f"“{text}” is not a date with the year first, such as 2025-04-24.")
 
 
 def parse_category(text: str) -> str:
@@ -73,7 +57,15 @@ def guess_category(text: str) -> str:
 
 
 def parse_trip_length(text: str) -> str:
-    return _parse_choice(text, TripLength)
+    match = NIGHT_COUNT.fullmatch(text)
+    if match is None:
+        return _parse_choice(text, TripLength)
+    night_count = int(match[1])
+    if night_count == 0:
+        return TripLength.DAY
+    if night_count <= 2:
+        return TripLength.NIGHTS_1_2
+    return TripLength.NIGHTS_3_4 if night_count <= 4 else TripLength.NIGHTS_5_PLUS
 
 
 def parse_moods(text: str) -> list[str]:
@@ -94,5 +86,5 @@ def _index_choices(choices: type[models.TextChoices]) -> dict[str, str]:
     return {
         normalize_name(str(term)): value
         for value, label in choices.choices
-        for term in (value, label)
+        for term in (value, label, *SYNONYMS_BY_CHOICE.get(value, "").split())
     }

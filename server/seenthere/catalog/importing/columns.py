@@ -2,7 +2,7 @@
 
 from dataclasses import replace
 
-from seenthere.catalog.importing import cells
+from seenthere.catalog.importing import cells, coordinates, dates
 from seenthere.catalog.importing.header import Column
 from seenthere.catalog.models import Place, Region, Video
 from seenthere.catalog.youtube import parse_video_id
@@ -13,19 +13,24 @@ PLACE_NAME_HEADERS = """
     spot venue restaurant attraction
     장소명 장소이름 관광지명 명소명 여행지명 상호명 업소명 업체명 식당명 음식점명 가게명 가게이름
     매장명 카페명 시설명 사업장명 명칭 이름 상호 콘텐츠명 장소
+    맛집명 맛집이름 식당이름 숙소명 호텔명 점포명 가맹점명 관광명소명 명소 관광지 시장명 공원명
+    해수욕장명 박물관명 야영장명 야영(캠핑)장명 휴양림명 축제명 poi_nm fclty_nm rstr_nm trrsrt_nm
 """
+COORDINATE_PAIR_HEADERS = "coordinates coords lat_lng lat_long lat_lon gps wkt 좌표 위경도 위도경도"
 
 LATITUDE = Column(
     "lat",
     "Latitude",
-    cells.parse_degrees,
-    "latitude 위도 위도좌표 wgs84위도 정제wgs84위도 mapy y좌표 좌표y 좌표정보y y",
+    coordinates.parse_latitude,
+    f"latitude 위도 mapy gpsy y_coord y좌표 좌표y 좌표정보y y {COORDINATE_PAIR_HEADERS}",
+    header_pattern=r"위도|latitude|(?<![a-z])lat(?![a-z])|_la$",
 )
 LONGITUDE = Column(
     "lng",
     "Longitude",
-    cells.parse_degrees,
-    "longitude lon long 경도 경도좌표 wgs84경도 정제wgs84경도 mapx x좌표 좌표x 좌표정보x x",
+    coordinates.parse_longitude,
+    f"longitude lon long 경도 mapx gpsx x_coord x좌표 좌표x 좌표정보x x {COORDINATE_PAIR_HEADERS}",
+    header_pattern=r"경도|longitude|(?<![a-z])(?:lng|lon)(?![a-z])|_lo(?:ng)?$",
 )
 ADDRESS = Column(
     "address",
@@ -34,6 +39,7 @@ ADDRESS = Column(
     """
     full_address formatted_address road_address street_address addr addr1 address1
     주소 도로명주소 소재지도로명주소 도로명전체주소 소재지 소재지주소 지번주소 소재지지번주소
+    소재지전체주소 rdnmadr lnmadr road_address_name address_name
     """,
     is_required=False,
 )
@@ -45,7 +51,11 @@ LOCAL_NAME = Column(
     is_required=False,
 )
 CATEGORY = Column(
-    "category", "Category", cells.parse_category, "place_category 카테고리 분류", is_required=False
+    "category",
+    "Category",
+    cells.parse_category,
+    "place_category 카테고리 분류 종류",
+    is_required=False,
 )
 
 PLACE_COLUMNS = (
@@ -79,7 +89,7 @@ CATALOG_COLUMNS = (
     Column(
         "published_at",
         "Publication date",
-        cells.parse_date,
+        dates.parse_date_readings,
         "published published_date publish_date upload_date date 게시일 업로드일 공개일 날짜",
     ),
     Column(
@@ -88,7 +98,9 @@ CATALOG_COLUMNS = (
         cells.build_text_parser(Region, "name"),
         "region_name destination city 지역 지역명 도시",
     ),
-    Column("trip_length", "Trip length", cells.parse_trip_length, "length 여행기간 기간 일정"),
+    Column(
+        "trip_length", "Trip length", cells.parse_trip_length, "length 여행일정 여행기간 기간 일정"
+    ),
     Column("moods", "Moods", cells.parse_moods, "mood 무드 분위기 테마"),
     Column(
         "start_time",

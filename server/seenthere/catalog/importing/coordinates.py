@@ -1,7 +1,40 @@
+"""Parses coordinates, and explains those that cannot be right."""
+
+import re
+import unicodedata
 from collections.abc import Collection
 
 from seenthere.catalog.models import Region
 from seenthere.catalog.selectors import find_region_at
+
+DECIMAL_DEGREES = re.compile(r"'?([-+]?[0-9]*[.,]?[0-9]+(?:[eE][-+]?[0-9]+)?) ?°? ?([NSEW]?)")
+# A pair as maps copy it, latitude first, and as Well-Known Text, longitude first.
+COORDINATE_PAIRS = (
+    re.compile(r"\(?(?P<lat>[^,.]+\.[^,]+), ?(?P<lng>[^,.]+\.[^,)]+)\)?"),
+    re.compile(r"POINT ?\((?P<lng>\S+) (?P<lat>\S+)\)"),
+)
+
+
+def parse_latitude(text: str) -> float:
+    return parse_degrees(_select_from_pair(text, "lat"))
+
+
+def parse_longitude(text: str) -> float:
+    return parse_degrees(_select_from_pair(text, "lng"))
+
+
+def parse_degrees(text: str) -> float:
+    """Accept a decimal point or comma. The limit of a latitude is checked with its longitude."""
+    match = DECIMAL_DEGREES.fullmatch(unicodedata.normalize("NFKC", text).replace("−", "-"))
+    if match is None:
+        raise ValueError(f"“{text}” is not a number in decimal degrees, such as 33.4581.")
+    degrees = float(match[1].replace(",", "."))
+    if abs(degrees) > 180:
+        raise ValueError(
+            f"“{text}” is not in degrees. Convert projected coordinates, "
+            "such as TM or KATEC, to WGS 84 latitude and longitude."
+        )
+    return -abs(degrees) if match[2] in {"S", "W"} else degrees
 
 
 def describe_coordinate_error(lat: float, lng: float, regions: Collection[Region]) -> str | None:
@@ -15,3 +48,9 @@ def describe_coordinate_error(lat: float, lng: float, regions: Collection[Region
     ):
         return f"Latitude {lat} and longitude {lng} look swapped."
     return None
+
+
+def _select_from_pair(text: str, axis: str) -> str:
+    """Return the `axis` part of a cell that holds both coordinates, or else all of `text`."""
+    matches = (pattern.fullmatch(text) for pattern in COORDINATE_PAIRS)
+    return next((match[axis] for match in matches if match), text)

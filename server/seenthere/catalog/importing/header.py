@@ -24,6 +24,8 @@ class Column:
     aliases: str
     """Other headers for this column, separated by white space, the most specific first."""
     is_required: bool = True
+    header_pattern: str = ""
+    """A regular expression that finds the header when no alias does."""
 
 
 @dataclass(frozen=True)
@@ -57,16 +59,21 @@ def split_header(
     if not leading_rows:
         raise SpreadsheetError("The file is empty.")
     rows_above_data = list(takewhile(lambda row: not _is_data_row(row), leading_rows))
-    candidates = (
+    candidates = [
         Header(row, {column.name: _find_indexes(row, column, overrides) for column in columns})
         for row in rows_above_data or leading_rows[:1]
-    )
+    ]
     header = max(candidates, key=lambda header: (len(header.cell_by_column), len(header.cells)))
-    return header, chain(leading_rows[leading_rows.index(header.row) + 1 :], rows)
+    # Public data portals repeat the header in a second language.
+    required_names = {column.name for column in columns if column.is_required}
+    repeated_rows = [item.row for item in candidates if required_names <= set(item.cell_by_column)]
+    last_number = max(row.number for row in [header.row, *repeated_rows])
+    return header, chain((row for row in leading_rows if row.number > last_number), rows)
 
 
 def _is_data_row(row: Row) -> bool:
-    return any(map(DECIMAL_NUMBER.fullmatch, row.cells))
+    """A data row has two coordinates, whereas a title has at most a date such as `2026.04`."""
+    return sum(len(DECIMAL_NUMBER.findall(cell)) for cell in row.cells) >= 2
 
 
 def _find_indexes(header: Row, column: Column, overrides: Mapping[str, str]) -> list[int]:
@@ -79,6 +86,16 @@ def _find_indexes(header: Row, column: Column, overrides: Mapping[str, str]) -> 
     for texts in (header.cells, [PARENTHESIZED_SUFFIX.sub("", cell) for cell in header.cells]):
         for index, text in enumerate(texts):
             index_by_key.setdefault(normalize_name(text), index)
-    keys = map(normalize_name, [column.name, *column.aliases.split()])
-    indexes = [index_by_key[key] for key in keys if key in index_by_key]
+    keys = [normalize_name(alias) for alias in [column.name, *column.aliases.split()]]
+    indexes = [index_by_key[key] for key in keys if key in index_by_key] or [
+        index for index, cell in enumerate(header.cells) if _is_variant(cell, column, keys)
+    ]
     return indexes[:1] if column.is_required else indexes
+
+
+def _is_variant(cell: str, column: Column, keys: list[str]) -> bool:
+    """Return whether `cell` joins aliases, as `이름 / Name` does, or fits the column's pattern."""
+    words = [normalize_name(word) for word in re.findall(r"[^\W_]+", cell)]
+    if words and set(words) <= set(keys):
+        return True
+    return bool(column.header_pattern and re.search(column.header_pattern, cell, re.IGNORECASE))

@@ -19,6 +19,7 @@ MEGABYTE = 1024 * 1024
 MAX_FILE_BYTES = 20 * MEGABYTE
 MAX_UNCOMPRESSED_BYTES = 200 * MEGABYTE
 SNIFFED_CHARACTER_COUNT = 8192
+EMPTY_CELL_PLACEHOLDERS = {"-", "NULL", "null", "N/A", "#N/A"}
 ENCODINGS = ["utf_8", "cp949", "utf_16"]
 
 
@@ -44,16 +45,25 @@ def read_rows(content: bytes) -> Iterator[Row]:
     validate_file_size(len(content))
     raw_rows = _read_workbook(content) if is_workbook(content) else _read_delimited_text(content)
     for number, raw_cells in enumerate(raw_rows, start=1):
-        cells = [" ".join(unicodedata.normalize("NFC", cell).split()) for cell in raw_cells]
+        cells = [_clean_cell(cell) for cell in raw_cells]
         if any(cells):
             yield Row(number, cells)
+
+
+def _clean_cell(cell: str) -> str:
+    # A workbook stores a carriage return as `_x000D_`.
+    text = " ".join(unicodedata.normalize("NFC", cell).replace("_x000D_", " ").split())
+    return "" if text in EMPTY_CELL_PLACEHOLDERS else text
 
 
 def _read_delimited_text(content: bytes) -> Iterator[list[str]]:
     # With the default threshold, valid UTF-8 that is dense in emoji is rejected as noise.
     decoded = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
     if decoded is None or "\x00" in str(decoded):
-        raise SpreadsheetError("The file is neither XLSX nor CSV in UTF-8, UTF-16 or CP949.")
+        raise SpreadsheetError(
+            "The file is neither XLSX nor CSV in UTF-8, UTF-16 or CP949. "
+            "Save it again as XLSX or as CSV UTF-8."
+        )
     text = str(decoded)
     dialect = clevercsv.Sniffer().sniff(text[:SNIFFED_CHARACTER_COUNT], delimiters=",;\t")
     delimiter = dialect.delimiter if dialect and dialect.delimiter else ","
@@ -78,7 +88,7 @@ def _read_workbook(content: bytes) -> Iterator[list[str]]:
         if sum(member.file_size for member in members) > MAX_UNCOMPRESSED_BYTES:
             raise SpreadsheetError("The workbook is too large. Split it into several files.")
         workbook = openpyxl.load_workbook(BytesIO(content), read_only=True, data_only=True)
-        sheet = workbook.worksheets[0]
+        sheet, *_ = (sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible")
         # Some programs store a wrong size, which would cut rows off.
         sheet.reset_dimensions()
         for cells in sheet.iter_rows():

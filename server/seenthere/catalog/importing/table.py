@@ -27,6 +27,10 @@ class Table:
     def add_error(self, row_number: int, column_name: str, message: str) -> None:
         self.errors.append(RowError(row_number, self.header.cell_by_column[column_name], message))
 
+    def drop_invalid_records(self) -> None:
+        row_numbers = {error.row_number for error in self.errors}
+        self.records = [record for record in self.records if record.row_number not in row_numbers]
+
     def drain_records(self) -> Iterator[Record]:
         """Yield and remove the records in order, so that their memory is freed along the way."""
         self.records.reverse()

@@ -4,6 +4,7 @@ from collections.abc import Mapping
 from seenthere.catalog.importing.batch import ImportBatch, ImportedRow, create_batch
 from seenthere.catalog.importing.columns import CATALOG_COLUMNS
 from seenthere.catalog.importing.coordinates import describe_coordinate_error
+from seenthere.catalog.importing.dates import resolve_dates
 from seenthere.catalog.importing.regions import build_region, index_regions_by_name
 from seenthere.catalog.importing.table import Record, Table, read_table
 from seenthere.catalog.models import Place, Region, Video, VideoPlace
@@ -21,6 +22,7 @@ CLOCK_TIMES_MESSAGE = (
 def prepare_catalog_import(content: bytes, overrides: Mapping[str, str]) -> ImportBatch:
     """Read one timeline row a row, with its video, place and region. New videos are published."""
     table = read_table(content, CATALOG_COLUMNS, overrides)
+    resolve_dates(table, "published_at")
     batch = create_batch(table, ("place_name", "local_name"))
     regions = index_regions_by_name(Region.objects.all())
     _reject_inconsistent_records(table, regions)
@@ -80,10 +82,7 @@ def _reject_inconsistent_records(table: Table, regions: Mapping[str, Region]) ->
                     message = f"Row {first.row_number} has another value for the same video."
                     table.add_error(row_number, name, message)
 
-    invalid_row_numbers = {error.row_number for error in table.errors}
-    table.records = [
-        record for record in table.records if record.row_number not in invalid_row_numbers
-    ]
+    table.drop_invalid_records()
 
 
 def _are_clock_times(start_times: set[int]) -> bool:

@@ -136,11 +136,43 @@ def test_names_an_invalid_cell_and_writes_nothing(import_catalog, column, cell):
     assert set(dump_catalog()) == {"[]"}
 
 
+@pytest.mark.parametrize(
+    ("cell", "expected"),
+    [("당일치기", "day"), ("2박 3일", "n1_2"), ("3 nights", "n3_4"), ("5박6일", "n5plus")],
+)
+def test_reads_a_trip_length_in_travellers_words(import_catalog, cell, expected):
+    import_catalog({"trip_length": cell})
+
+    assert Video.objects.get().trip_length == expected
+
+
+def test_reads_korean_moods(import_catalog):
+    import_catalog({"moods": "맛집, 힐링"})
+
+    assert Video.objects.get().moods == ["healing", "food"]
+
+
 @pytest.mark.parametrize("cell", ["2026/4/24", "2026. 4. 24.", "2026년 4월 24일", "20260424"])
 def test_reads_dates_with_the_year_first(import_catalog, cell):
     import_catalog({"published_at": cell})
 
     assert Video.objects.get().published_at.date() == date(2026, 4, 24)
+
+
+@pytest.mark.parametrize(
+    ("ambiguous", "unambiguous"), [("4/5/2026", "4/24/2026"), ("05.04.2026", "24.04.2026")]
+)
+def test_reads_a_year_last_date_in_the_order_of_its_column(import_catalog, ambiguous, unambiguous):
+    other_video = {"video_url": "otherDEF123", "published_at": unambiguous}
+
+    import_catalog({"published_at": ambiguous}, other_video)
+
+    assert Video.objects.earliest("published_at").published_at.date() == date(2026, 4, 5)
+
+
+def test_refuses_a_date_with_two_readings(import_catalog):
+    with pytest.raises(CommandError, match="either way round"):
+        import_catalog({"published_at": "4/5/2026"})
 
 
 @pytest.mark.parametrize(

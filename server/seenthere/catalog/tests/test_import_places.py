@@ -40,7 +40,9 @@ def test_lists_the_regions_for_an_unknown_region_option(import_places):
         import_places([HEADER, UDO], "--region", "Atlantis")
 
 
-@pytest.mark.parametrize(("cell", "expected"), [("Café", "cafe"), ("A05", "other"), ("", "other")])
+@pytest.mark.parametrize(
+    ("cell", "expected"), [("Café", "cafe"), ("숙박", "stay"), ("A05", "other"), ("", "other")]
+)
 def test_reads_a_category_column(import_places, cell, expected):
     import_places([[*HEADER, "category"], [*UDO, cell]])
 

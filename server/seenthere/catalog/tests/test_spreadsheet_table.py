@@ -1,5 +1,7 @@
 import unicodedata
+from io import BytesIO
 
+import openpyxl
 import pytest
 
 from seenthere.catalog.importing.columns import PLACE_COLUMNS
@@ -41,10 +43,61 @@ def test_skips_a_title_and_empty_rows(build_file):
         ["Place Name", "LATITUDE", " Longitude (deg)", "Address"],
         ["관광지명", "위도", "경도", "소재지 도로명 주소"],
         ["title", "mapy", "mapx", "addr1"],
+        ["식당명", "식당위도", "식당경도", "주소"],
+        ["FCLTY_NM", "FCLTY_LA", "FCLTY_LO", "RDNMADR"],
+        ["이름 / Name", "geo_lat", "geo_lon", "주소 Address"],
     ],
 )
 def test_recognises_common_headers_in_any_order(header):
     assert read_places(build_csv([header[::-1], PEAK[::-1]])) == [PEAK]
+
+
+def test_skips_a_title_with_a_dotted_date():
+    assert read_places(build_xlsx([["관광지 현황", 2026.04], HEADER, PEAK])) == [PEAK]
+
+
+def test_skips_a_second_header_in_another_language():
+    assert read_places(build_xlsx([HEADER, ["이름", "위도", "경도", "주소"], PEAK])) == [PEAK]
+
+
+def test_skips_a_hidden_sheet():
+    workbook = openpyxl.load_workbook(BytesIO(build_xlsx([HEADER, PEAK])))
+    workbook.create_sheet("Codes", 0).sheet_state = "hidden"
+    content = BytesIO()
+    workbook.save(content)
+
+    assert read_places(content.getvalue()) == [PEAK]
+
+
+def test_reads_a_line_break_in_a_workbook_cell_as_a_space():
+    row = [*PEAK[:3], "서귀포시 성산읍,_x000D_\n1층"]
+
+    assert read_places(build_xlsx([HEADER, row])) == [PEAK]
+
+
+@pytest.mark.parametrize("placeholder", ["-", "NULL", "#N/A"])
+def test_reads_a_placeholder_as_an_empty_cell(placeholder):
+    assert read_places(build_csv([HEADER, [*PEAK[:3], placeholder]])) == [[*PEAK[:3], ""]]
+
+
+@pytest.mark.parametrize(
+    ("header", "cell"),
+    [
+        ("Coordinates", "33.4581, 126.9425"),
+        ("위도/경도", "(33.4581° N, 126.9425° E)"),
+        ("WKT", "POINT (126.9425 33.4581)"),
+    ],
+)
+def test_reads_both_coordinates_from_one_column(header, cell):
+    rows = [["name", header, "address"], [PEAK[0], cell, PEAK[3]]]
+
+    assert read_places(build_csv(rows)) == [PEAK]
+
+
+def test_reads_south_and_west_as_negative_degrees():
+    rows = [HEADER, ["Cusco", "13.53° S", "71.97W"]]
+
+    assert read_places(build_csv(rows)) == [["Cusco", -13.53, -71.97, ""]]
 
 
 def test_falls_back_to_the_lot_address():

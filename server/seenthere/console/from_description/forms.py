@@ -5,8 +5,7 @@ from django import forms
 from django.urls import reverse
 from django.utils.html import format_html
 
-from seenthere.catalog.importing.cells import parse_degrees
-from seenthere.catalog.importing.coordinates import describe_coordinate_error
+from seenthere.catalog.importing.coordinates import describe_coordinate_error, parse_degrees
 from seenthere.catalog.models import Category, Place, Region, TripLength, Video
 from seenthere.catalog.models.place import MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH
 from seenthere.console.fields import MoodsField, TimestampField, clean_video_link

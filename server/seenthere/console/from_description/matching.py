@@ -63,13 +63,16 @@ def get_confident_match(matches: list[Match]) -> Place | None:
 
 def detect_region(regions: Iterable[Region], text: str) -> Region | None:
     """Return the one region that `text` mentions most often, by name or alias."""
-    counts = {
-        region: len(re.findall("|".join(map(re.escape, region.get_search_names())), text, re.I))
-        for region in regions
-    }
+    counts = {region: _count_mentions(region, text) for region in regions}
     highest_count = max(counts.values(), default=0)
     leaders = [region for region, count in counts.items() if count == highest_count > 0]
     return leaders[0] if len(leaders) == 1 else None
+
+
+def _count_mentions(region: Region, text: str) -> int:
+    # `\b` would miss "제주에서", since Korean attaches particles to a name.
+    names = "|".join(map(re.escape, region.get_search_names()))
+    return len(re.findall(f"(?<![a-z])(?:{names})(?![a-z])", text, re.IGNORECASE))
 
 
 class _Query:

@@ -2,7 +2,11 @@ import pytest
 
 from seenthere.catalog.tests.factories import PlaceFactory, RegionFactory
 from seenthere.console.from_description.candidates import search_candidates
-from seenthere.console.from_description.matching import PlaceMatcher, get_confident_match
+from seenthere.console.from_description.matching import (
+    PlaceMatcher,
+    detect_region,
+    get_confident_match,
+)
 from seenthere.geocoding.tests.fake_photon import build_feature
 
 IN_JEJU = {"lat": 33.47, "lng": 126.49}
@@ -89,3 +93,9 @@ def test_keeps_catalog_matches_when_the_geocoder_fails(jeju, photon):
     result = search_candidates(jeju, "Halla", "")
 
     assert (len(result.candidates), result.has_geocoder_failed) == (1, True)
+
+
+def test_does_not_detect_a_region_inside_a_longer_word(jeju):
+    regions = [jeju, RegionFactory(name="Ise")]
+
+    assert detect_region(regions, "Sunrise cruise, 제주에서") == jeju

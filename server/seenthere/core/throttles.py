@@ -18,12 +18,7 @@ from seenthere.core.models import RequestCounter
 if TYPE_CHECKING:
     from rest_framework.views import APIView
 
-WINDOWS = {
-    "second": timedelta(seconds=1),
-    "minute": timedelta(minutes=1),
-    "hour": timedelta(hours=1),
-    "day": timedelta(days=1),
-}
+WINDOWS = {"minute": timedelta(minutes=1), "hour": timedelta(hours=1)}
 
 
 def get_client_address(request: HttpRequest) -> str:

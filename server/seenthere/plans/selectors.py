@@ -1,6 +1,6 @@
 import re
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, datetime
 from uuid import UUID
 
 from django.db.models import Count, Prefetch, QuerySet, prefetch_related_objects
@@ -10,6 +10,14 @@ from seenthere.catalog.models import Video
 from seenthere.core.errors import NotFoundError
 from seenthere.plans.errors import InviteExpiredError
 from seenthere.plans.models import INVITE_CODE_PATTERN, MAX_MEMBER_COUNT, Membership, Plan, PlanItem
+
+
+@dataclass(frozen=True)
+class PlanVersion:
+    plan_id: UUID
+    created_at: datetime
+    """Tells the plan from a deleted one, whose id a client can send again."""
+    revision: int
 
 
 @dataclass(frozen=True)
@@ -35,13 +43,13 @@ def get_plan_summaries(user: User) -> QuerySet[Plan]:
     return get_member_plans(user).annotate(item_count=Count("items")).prefetch_related(memberships)
 
 
-def get_plan_revision(*, user_id: UUID, plan_id: UUID) -> int:
-    """Return the plan's revision. Raise `NotFoundError` unless the user is a member."""
+def get_plan_version(*, user_id: UUID, plan_id: UUID) -> PlanVersion:
+    """Return the plan's current version. Raise `NotFoundError` unless the user is a member."""
     memberships = Membership.objects.filter(plan_id=plan_id, user_id=user_id)
-    revision = memberships.values_list("plan__revision", flat=True).first()
-    if revision is None:
+    values = memberships.values_list("plan_id", "plan__created_at", "plan__revision").first()
+    if values is None:
         raise NotFoundError
-    return revision
+    return PlanVersion(*values)
 
 
 def prefetch_plan_content(plan: Plan) -> None:

@@ -13,7 +13,7 @@ from seenthere.accounts.tokens import find_session
 from seenthere.core.database import release_connection
 from seenthere.core.errors import NotFoundError
 from seenthere.plans.events import get_room_name, socket_server
-from seenthere.plans.selectors import get_plan_revision
+from seenthere.plans.selectors import get_plan_version
 
 Result = TypeVar("Result")
 
@@ -75,9 +75,10 @@ def _check_access(session_id: UUID, plan_id: UUID) -> dict[str, Any]:
     if session is None:
         return {"ok": False, "code": "not_authenticated"}
     try:
-        return {"ok": True, "revision": get_plan_revision(user_id=session.user_id, plan_id=plan_id)}
+        version = get_plan_version(user_id=session.user_id, plan_id=plan_id)
     except NotFoundError as error:
         return {"ok": False, "code": error.code}
+    return {"ok": True, "revision": version.revision}
 
 
 async def _run_query(socket_id: str, query: Callable[..., Result], *arguments: object) -> Result:

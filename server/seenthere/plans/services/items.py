@@ -115,7 +115,7 @@ def _append_items(plan: Plan, user: User, items: Sequence[NewItem]) -> list[Plan
 
     if len(existing_place_ids) + len(new_items) > MAX_ITEM_COUNT:
         raise errors.ItemLimitError
-    if Place.objects.filter(id__in=list(new_items)).count() < len(new_items):
+    if Place.objects.visible_to(user).filter(id__in=list(new_items)).count() < len(new_items):
         raise errors.PlaceNotFoundError
 
     video_ids = {item.source_video_id for item in new_items.values() if item.source_video_id}

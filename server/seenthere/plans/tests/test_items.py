@@ -1,8 +1,9 @@
 from uuid import uuid4
 
+from seenthere.catalog.models import PlaceSource
 from seenthere.catalog.tests.factories import PlaceFactory, VideoFactory
 from seenthere.core.tests.responses import get_error
-from seenthere.plans.tests.factories import fill_plan
+from seenthere.plans.tests.factories import PlanFactory, PlanItemFactory, fill_plan
 from seenthere.plans.tests.responses import get_item_values
 
 
@@ -38,6 +39,23 @@ def test_unknown_place_is_refused(api_client, plan_url):
     response = api_client.post(f"{plan_url}/items", {"placeId": uuid4()})
 
     assert get_error(response) == (404, "place_not_found")
+
+
+def test_private_pin_of_another_traveller_is_refused(api_client, plan_url, member):
+    pin = PlaceFactory(source=PlaceSource.PIN, created_by=member)
+
+    response = api_client.post(f"{plan_url}/items", {"placeId": pin.id})
+
+    assert get_error(response) == (404, "place_not_found")
+
+
+def test_pin_in_a_shared_plan_can_be_added_to_another_plan(api_client, user, plan, member):
+    pin = PlaceFactory(source=PlaceSource.PIN, created_by=member)
+    PlanItemFactory(plan=plan, place=pin)
+
+    response = api_client.post(f"/plans/{PlanFactory(owner=user).id}/items", {"placeId": pin.id})
+
+    assert response.status_code == 201
 
 
 def test_place_from_a_deleted_video_is_added_without_a_source(api_client, plan_url):

@@ -120,3 +120,14 @@ def test_deleted_account_of_a_former_member_leaves_its_item_without_an_author(
     member_client.delete("/me")
 
     assert get_item_values(api_client.get(plan_url), "addedBy") == [None]
+
+
+def test_plan_with_the_id_of_a_deleted_plan_has_its_own_content(
+    api_client, member_client, plan, plan_url
+):
+    api_client.get(plan_url)
+    api_client.delete(plan_url)
+
+    response = member_client.post("/plans", {"id": plan.id, "title": "Second trip"})
+
+    assert response.json()["title"] == "Second trip"

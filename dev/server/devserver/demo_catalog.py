@@ -1,11 +1,12 @@
 """Loads the files in `dev/server/demo_catalog` into the database."""
 
 import csv
+import shutil
 import tomllib
 from pathlib import Path
 from typing import Any
 
-from django.core.files.base import ContentFile
+from django.conf import settings
 from django.db import transaction
 
 from seenthere.catalog.models import Place, PopularSpot, Region, Video, VideoPlace
@@ -14,12 +15,19 @@ from seenthere.catalog.timestamps import parse_timestamp
 from seenthere.magazine.models import Article, ArticleCard
 
 DATA_DIRECTORY = Path(__file__).resolve().parents[1] / "demo_catalog"
+MEDIA_SUBDIRECTORY = "demo"
 
 Record = dict[str, Any]
 
 
+def copy_demo_images() -> None:
+    destination = Path(settings.MEDIA_ROOT) / MEDIA_SUBDIRECTORY
+    shutil.copytree(DATA_DIRECTORY / "images", destination, dirs_exist_ok=True)
+
+
 @transaction.atomic
 def load_demo_catalog() -> None:
+    copy_demo_images()
     regions = {
         record["name"]: _create_region(record, rank)
         for rank, record in enumerate(_read_records("regions.toml", "regions"), start=1)
@@ -41,8 +49,8 @@ def _read_records(file_pattern: str, table_name: str) -> list[Record]:
     ]
 
 
-def _read_image(file_name: str) -> "ContentFile[bytes]":
-    return ContentFile((DATA_DIRECTORY / "images" / file_name).read_bytes(), name=file_name)
+def _get_image_name(file_name: str) -> str:
+    return f"{MEDIA_SUBDIRECTORY}/{file_name}"
 
 
 def _read_article_body(file_name: str) -> str:
@@ -61,7 +69,7 @@ def _create_region(record: Record, popularity_rank: int) -> Region:
         east=east,
         north=north,
         popularity_rank=popularity_rank,
-        cover=_read_image(record["cover"]),
+        cover=_get_image_name(record["cover"]),
     )
 
 
@@ -85,7 +93,7 @@ def _create_video(record: Record, regions: dict[str, Region], places: dict[str, 
         provider_video_id=record["id"],
         title=record["title"],
         creator_name=record["creator"],
-        thumbnail=_read_image(record["thumbnail"]),
+        thumbnail=_get_image_name(record["thumbnail"]),
         region=regions[record["region"]],
         trip_length=record["trip_length"],
         moods=record["moods"],
@@ -109,7 +117,7 @@ def _create_article(record: Record, regions: dict[str, Region]) -> None:
         kind=record["kind"],
         title=record["title"],
         summary=record["summary"],
-        cover=_read_image(record["cover"]),
+        cover=_get_image_name(record["cover"]),
         body_markdown=_read_article_body(record["body"]) if "body" in record else "",
         region=regions[record["region"]] if "region" in record else None,
         published_at=record["published_at"],
@@ -119,7 +127,7 @@ def _create_article(record: Record, regions: dict[str, Region]) -> None:
         ArticleCard(
             article=article,
             order=order,
-            image=_read_image(card["image"]),
+            image=_get_image_name(card["image"]),
             alt_text=card["alt_text"],
             overline=card["overline"],
             caption=card["caption"],

@@ -1,6 +1,7 @@
 import pytest
 from django.core.management import call_command
 
+from devserver.management.commands import prepare_database
 from devserver.management.commands.load_demo_catalog import Command
 from seenthere.catalog.models import Mood, Place, Region, TripLength, Video
 from seenthere.catalog.selectors import find_region_at
@@ -8,6 +9,16 @@ from seenthere.catalog.tests.factories import RegionFactory
 from seenthere.magazine.models import Article, ArticleCard
 
 pytestmark = pytest.mark.django_db
+
+IMAGE_FIELD_BY_MODEL = {Region: "cover", Video: "thumbnail", Article: "cover", ArticleCard: "image"}
+
+
+def list_image_names():
+    return [
+        name
+        for model, field_name in IMAGE_FIELD_BY_MODEL.items()
+        for name in model.objects.values_list(field_name, flat=True)
+    ]
 
 
 @pytest.fixture
@@ -46,8 +57,14 @@ class TestLoadedCatalog:
     def test_every_place_appears_in_a_video(self):
         assert list(Place.objects.filter(video_count=0)) == []
 
-    def test_no_image_is_used_twice(self, tmp_path):
-        distinct_images = {path.read_bytes() for path in tmp_path.rglob("*.webp")}
+    def test_no_image_is_used_twice(self, settings):
+        images = [(settings.MEDIA_ROOT / name).read_bytes() for name in list_image_names()]
 
-        row_count = sum(model.objects.count() for model in (Region, Video, Article, ArticleCard))
-        assert len(distinct_images) == row_count
+        assert len(set(images)) == len(images)
+
+    def test_preparing_the_database_fills_an_empty_media_directory(self, settings, tmp_path):
+        settings.MEDIA_ROOT = tmp_path / "second-clone"
+
+        call_command(prepare_database.Command())
+
+        assert all((settings.MEDIA_ROOT / name).is_file() for name in list_image_names())

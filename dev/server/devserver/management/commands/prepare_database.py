@@ -7,8 +7,10 @@ from django.core.management.base import BaseCommand, CommandError, CommandParser
 from django.db import connection, transaction
 from psycopg import sql
 
+from devserver.demo_catalog import copy_demo_images
 from seenthere.accounts.models import User
 from seenthere.catalog.models import Region
+from seenthere.console.editors import EDITORS_GROUP_NAME
 
 TRAVELLER_NAMES = ["Mina", "Jun", "Sora"]
 EDITOR_EMAIL = "editor@example.com"
@@ -28,6 +30,9 @@ class Command(BaseCommand):
             with transaction.atomic():
                 call_command("load_demo_catalog", stdout=self.stdout)
                 create_test_logins()
+        else:
+            # The database outlives `.local/media`, and every clone on this machine shares it.
+            copy_demo_images()
 
 
 def create_database(*, drop_existing: bool) -> None:
@@ -53,4 +58,4 @@ def create_test_logins() -> None:
     editor = User.objects.create_user(
         EDITOR_EMAIL, EDITOR_PASSWORD, display_name="Editor", is_staff=True
     )
-    editor.groups.add(Group.objects.get(name="Editors"))
+    editor.groups.add(Group.objects.get(name=EDITORS_GROUP_NAME))

@@ -2,7 +2,7 @@ import structlog
 from celery import shared_task
 
 from seenthere.catalog.models import Video
-from seenthere.catalog.services import refresh_statistics
+from seenthere.catalog.services import maintain_statistics
 from seenthere.catalog.youtube import (
     VIDEO_ID_PATTERN,
     OEmbedError,
@@ -22,15 +22,13 @@ def check_video_availability(after_video_id: str = "", batch_size: int = 20) -> 
     youtube_videos = Video.objects.filter(provider_video_id__regex=f"^{VIDEO_ID_PATTERN}$")
     remaining_videos = youtube_videos.filter(provider_video_id__gt=after_video_id)
     videos = list(remaining_videos.order_by("provider_video_id")[:batch_size])
-    changed_videos = [video for video in videos if _update_availability(video)]
-    if changed_videos:
-        refresh_statistics()
+    for video in videos:
+        _update_availability(video)
     if len(videos) == batch_size:
         check_video_availability.delay(videos[-1].provider_video_id, batch_size)
 
 
-def _update_availability(video: Video) -> bool:
-    """Return whether `video` changed."""
+def _update_availability(video: Video) -> None:
     try:
         fetch_video_metadata(video.provider_video_id)
         is_available = True
@@ -38,9 +36,8 @@ def _update_availability(video: Video) -> bool:
         is_available = False
     except OEmbedError as error:
         logger.warning("video_availability_unknown", reason=str(error))
-        return False
-    if video.is_available == is_available:
-        return False
-    video.is_available = is_available
-    video.save(update_fields=["is_available"])
-    return True
+        return
+    if video.is_available != is_available:
+        video.is_available = is_available
+        with maintain_statistics(Video, [video.pk]):
+            video.save(update_fields=["is_available"])

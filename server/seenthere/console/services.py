@@ -1,40 +1,38 @@
 """Changes to catalog places that reach travellers' plans."""
 
-from django.db import transaction
 from django.db.models import Exists, Max, OuterRef, QuerySet
 
 from seenthere.catalog.models import Category, Place, PlaceSource, PopularSpot, VideoPlace
-from seenthere.catalog.services import refresh_statistics
+from seenthere.catalog.services import maintain_statistics
 from seenthere.plans.merging import move_plan_items
 
 
-@transaction.atomic
 def remove_places(places: QuerySet[Place]) -> None:
     """Take `places` out of the catalog. One that is in a plan becomes a traveller's place."""
     place_ids = list(places.values_list("pk", flat=True))
-    VideoPlace.objects.filter(place__in=place_ids).delete()
-    PopularSpot.objects.filter(place__in=place_ids).delete()
-    Place.objects.filter(pk__in=place_ids, plan_items=None).delete()
-    Place.objects.filter(pk__in=place_ids).update(source=PlaceSource.GEOCODER)
-    refresh_statistics()
+    with maintain_statistics(Place, place_ids):
+        VideoPlace.objects.filter(place__in=place_ids).delete()
+        PopularSpot.objects.filter(place__in=place_ids).delete()
+        Place.objects.filter(pk__in=place_ids, plan_items=None).delete()
+        Place.objects.filter(pk__in=place_ids).update(source=PlaceSource.GEOCODER)
 
 
-@transaction.atomic
 def merge_places(*, survivor: Place, duplicates: QuerySet[Place]) -> None:
     """Move everything that refers to `duplicates` to `survivor`, then remove them."""
-    for duplicate in duplicates:
-        _fill_blank_fields(survivor, duplicate)
-        same_rows = survivor.video_places.filter(
-            video=OuterRef("video"), start_sec=OuterRef("start_sec")
-        )
-        duplicate.video_places.exclude(Exists(same_rows)).update(place=survivor)
-        move_plan_items(duplicate=duplicate, survivor=survivor)
-    survivor.save()
+    with maintain_statistics(Place, [survivor.pk]):
+        for duplicate in duplicates:
+            _fill_blank_fields(survivor, duplicate)
+            same_rows = survivor.video_places.filter(
+                video=OuterRef("video"), start_sec=OuterRef("start_sec")
+            )
+            duplicate.video_places.exclude(Exists(same_rows)).update(place=survivor)
+            move_plan_items(duplicate=duplicate, survivor=survivor)
+        survivor.save()
 
-    spots = PopularSpot.objects.filter(place__in=[survivor, *duplicates])
-    if (score := spots.aggregate(score=Max("score"))["score"]) is not None:
-        PopularSpot.objects.update_or_create(place=survivor, defaults={"score": score})
-    remove_places(duplicates)
+        spots = PopularSpot.objects.filter(place__in=[survivor, *duplicates])
+        if (score := spots.aggregate(score=Max("score"))["score"]) is not None:
+            PopularSpot.objects.update_or_create(place=survivor, defaults={"score": score})
+        remove_places(duplicates)
 
 
 def _fill_blank_fields(survivor: Place, duplicate: Place) -> None:

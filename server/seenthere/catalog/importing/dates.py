@@ -14,7 +14,7 @@ DATE_ORDERS = frozenset({"month_first", "day_first"})
 
 def parse_date_readings(text: str) -> dict[str, datetime]:
     """Return the date that `text` denotes under each of `DATE_ORDERS` that can read it."""
-    dates = {}
+    dates: dict[str, datetime | None] = {}
     if match := YEAR_FIRST_DATE.fullmatch(text):
         dates = dict.fromkeys(DATE_ORDERS, _build_date(*map(int, filter(None, match.groups()))))
     elif match := YEAR_LAST_DATE.fullmatch(text):

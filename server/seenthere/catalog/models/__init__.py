@@ -1,4 +1,4 @@
-"""The catalog's tables. `services.refresh_statistics` writes the fields marked as statistics."""
+"""The catalog's tables. `services` writes the fields marked as statistics."""
 
 from seenthere.catalog.choices import Category, Mood, PlaceSource, TripLength
 from seenthere.catalog.models.place import Place, PopularSpot

@@ -9,7 +9,7 @@ from django.template.loader import render_to_string
 from unfold.admin import ModelAdmin
 
 from seenthere.catalog.search import build_name_filter
-from seenthere.catalog.services import refresh_statistics
+from seenthere.catalog.services import maintain_statistics
 from seenthere.console.fields import validate_image_size
 
 
@@ -31,16 +31,20 @@ class ConsoleAdmin(ModelAdmin):
 class CatalogAdmin(ConsoleAdmin):
     """Keeps the catalog's stored statistics in step with each edit."""
 
+    def save_model(self, request: HttpRequest, obj: Any, form: Any, change: Any) -> None:
+        with maintain_statistics(self.model, [obj.pk]):
+            super().save_model(request, obj, form, change)
+
     def save_related(self, request: HttpRequest, form: Any, formsets: Any, change: bool) -> None:
-        super().save_related(request, form, formsets, change)
-        refresh_statistics()
+        with maintain_statistics(self.model, [form.instance.pk]):
+            super().save_related(request, form, formsets, change)
 
     def delete_model(self, request: HttpRequest, obj: Model) -> None:
         self.delete_queryset(request, self.get_queryset(request).filter(pk=obj.pk))
 
     def delete_queryset(self, request: HttpRequest, queryset: QuerySet[Any]) -> None:
-        super().delete_queryset(request, queryset)
-        refresh_statistics()
+        with maintain_statistics(self.model, list(queryset.values_list("pk", flat=True))):
+            super().delete_queryset(request, queryset)
 
 
 class NameSearchMixin(ConsoleAdmin):

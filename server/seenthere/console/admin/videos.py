@@ -8,7 +8,7 @@ from unfold.admin import TabularInline
 from unfold.widgets import UnfoldAdminTextInputWidget
 
 from seenthere.catalog.models import Mood, Video, VideoPlace
-from seenthere.catalog.services import refresh_statistics
+from seenthere.catalog.services import maintain_statistics
 from seenthere.catalog.youtube import build_thumbnail_url
 from seenthere.console.admin.base import (
     CatalogAdmin,
@@ -95,5 +95,5 @@ class VideoAdmin(DraftMixin, PrivateDeletionMixin, CatalogAdmin):
     def set_published(
         self, request: HttpRequest, queryset: QuerySet[Video], *, is_published: bool
     ) -> None:
-        super().set_published(request, queryset, is_published=is_published)
-        refresh_statistics()
+        with maintain_statistics(Video, list(queryset.values_list("pk", flat=True))):
+            super().set_published(request, queryset, is_published=is_published)

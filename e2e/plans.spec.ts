@@ -108,12 +108,12 @@ for (const timezoneId of ['Asia/Seoul', 'America/Los_Angeles', 'Pacific/Kiritima
       await seedPlan(account, { title, ...aprilDates });
       await signIn(page, account);
       await openTab(page, 'Plans');
-      await pressCard(page, `${title}, Apr 9, 2040 – Apr 12, 2040`);
+      await pressCard(page, `${title}, Apr 9 – 12, 2040`);
       await selectPlanOption(page, 'Rename');
       await selectDate(page, 'End date', 'April 15, 2040');
       await pressButton(page, 'Save');
 
-      const dates = page.getByText('Apr 9, 2040 – Apr 15, 2040 · 0 places');
+      const dates = page.getByText('Apr 9 – 15, 2040 · 0 places');
       await expect(dates.filter({ visible: true })).toHaveCount(1);
       await expect
         .poll(async () => (await getBody(account.api.GET('/plans'))).results)

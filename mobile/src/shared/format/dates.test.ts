@@ -10,6 +10,7 @@ it.each([
   ['2027-04-09', '2027-04-09', 'Apr 9'],
   ['2027-04-09', '2027-04-12', 'Apr 9 – 12'],
   ['2027-04-29', '2027-05-02', 'Apr 29 – May 2'],
+  ['2028-04-09', '2028-04-12', 'Apr 9 – 12, 2028'],
   ['2027-12-30', '2028-01-02', 'Dec 30 – Jan 2, 2028'],
 ])('formats the range %s to %s as "%s"', (startDate, endDate, expected) => {
   expect(formatDateRange(startDate, endDate)).toBe(expected);

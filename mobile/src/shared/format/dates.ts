@@ -1,4 +1,4 @@
-import { format, isSameMonth, isThisYear, parseISO } from 'date-fns';
+import { format, isSameMonth, isSameYear, isThisYear, parseISO } from 'date-fns';
 
 /** A calendar date as `YYYY-MM-DD`. date-fns' `parseISO` reads it as local midnight. */
 export type DateString = string;
@@ -20,7 +20,8 @@ export function formatDateRange(startDate: DateString | null, endDate: DateStrin
   if (!endDate) return `From ${formatDate(startDate)}`;
   if (startDate === endDate) return formatDate(startDate);
 
-  const end = parseISO(endDate);
-  const canOmitMonth = isSameMonth(parseISO(startDate), end) && isThisYear(end);
-  return `${formatDate(startDate)} – ${canOmitMonth ? format(end, 'd') : formatDate(endDate)}`;
+  const [start, end] = [parseISO(startDate), parseISO(endDate)];
+  if (!isSameYear(start, end)) return `${formatDate(startDate)} – ${formatDate(endDate)}`;
+  const range = `${format(start, 'MMM d')} – ${format(end, isSameMonth(start, end) ? 'd' : 'MMM d')}`;
+  return isThisYear(end) ? range : `${range}, ${end.getFullYear()}`;
 }

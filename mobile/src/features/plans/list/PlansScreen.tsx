@@ -20,6 +20,9 @@ import { PlansSkeleton } from './PlansSkeleton';
 import { usePlanList } from './usePlanList';
 import { JoinWithCodeSheet } from '../invite/JoinWithCodeSheet';
 
+/** With more plans the end of the list is off screen, so Join moves to the header. */
+const MAX_VISIBLE_PLAN_COUNT = 3;
+
 function getCardSize(index: number): 'large' | 'compact' {
   return index === 0 ? 'large' : 'compact';
 }
@@ -41,13 +44,21 @@ export function PlansScreen({ navigation }: TabScreenProps<'Plans'>): ReactNode 
     icon: 'add',
     onPress: (): void => navigation.navigate('CreatePlan'),
   } as const;
+  const joinAction = {
+    label: 'Join with a code',
+    icon: 'ticket-outline',
+    onPress: (): void => setIsJoinSheetOpen(true),
+  } as const;
+  const isLongList = (plans?.length ?? 0) > MAX_VISIBLE_PLAN_COUNT;
+  const headerActions = (
+    <View className="flex-row items-center gap-1">
+      {isLongList && <IconButton {...joinAction} variant="outlined" iconSize={19} />}
+      <Button {...createAction} size="small" />
+    </View>
+  );
   const joinButton = (
     <View className="items-center pb-3">
-      <TextButton
-        label="Join with a code"
-        icon="ticket-outline"
-        onPress={() => setIsJoinSheetOpen(true)}
-      />
+      <TextButton {...joinAction} />
     </View>
   );
   return (
@@ -56,7 +67,7 @@ export function PlansScreen({ navigation }: TabScreenProps<'Plans'>): ReactNode 
         overline={plans?.length ? formatCount(plans.length, 'plan') : 'Trips with friends'}
         title="Your"
         emphasis="plans"
-        action={!isEmpty && <Button {...createAction} size="small" />}
+        action={!isEmpty && headerActions}
         className="px-gutter pb-3 pt-2"
       />
       {plans?.length ? (
@@ -69,7 +80,7 @@ export function PlansScreen({ navigation }: TabScreenProps<'Plans'>): ReactNode 
           // By default, a new first plan would be inserted above the visible area.
           maintainVisibleContentPosition={{ disabled: true }}
           refreshControl={refreshControl}
-          ListFooterComponent={joinButton}
+          ListFooterComponent={isLongList ? null : joinButton}
         />
       ) : (
         <ScrollView contentContainerClassName="grow" refreshControl={refreshControl}>

@@ -26,7 +26,9 @@ export const baseConfig: ExpoConfig = {
   experiments: { reactCompiler: true },
 };
 
-const plugins: ExpoConfig['plugins'] = [
+type Plugins = NonNullable<ExpoConfig['plugins']>;
+
+const plugins: Plugins = [
   [
     'expo-splash-screen',
     {
@@ -51,6 +53,9 @@ const plugins: ExpoConfig['plugins'] = [
   ],
   ['expo-secure-store', { faceIDPermission: false }],
   ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY }],
+];
+
+const firebasePlugins: Plugins = [
   // Firebase's Swift packages need dynamic frameworks, which react-native-maps does not support.
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
   '@react-native-firebase/crashlytics',
@@ -77,8 +82,9 @@ function getApiUrl(): URL {
   return url;
 }
 
-/** Stops `expo prebuild`, because without the key the app would build and crash on its first map. */
+/** Stops a production prebuild, because without the key Android crashes on its first map. */
 function withRequiredMapKey(config: ExpoConfig): ExpoConfig {
+  if (process.env.NODE_ENV !== 'production') return config;
   return withAndroidManifest(config, (manifestConfig) => {
     requireVariable('GOOGLE_MAPS_ANDROID_API_KEY', process.env.GOOGLE_MAPS_ANDROID_API_KEY);
     return manifestConfig;
@@ -99,10 +105,14 @@ function withLargerStorage(config: ExpoConfig): ExpoConfig {
 
 export default function createConfig(): ExpoConfig {
   const { hostname, origin } = getApiUrl();
+  const hasFirebase = Boolean(
+    process.env.GOOGLE_SERVICES_JSON || process.env.GOOGLE_SERVICES_PLIST,
+  );
   const buildNumber = process.env.BUILD_NUMBER ?? '1';
   const config: ExpoConfig = {
     ...baseConfig,
-    plugins,
+    // Firebase's plugins fail without the project's files.
+    plugins: hasFirebase ? [...plugins, ...firebasePlugins] : plugins,
     // Metro would cache an inlined variable, and so could reuse the address of an earlier build.
     extra: { apiUrl: origin },
     ios: {

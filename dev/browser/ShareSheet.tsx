@@ -19,7 +19,10 @@ export function ShareSheet({ message, onClose }: ShareSheetProps): ReactNode {
       <ThemeProvider>
         <View style={styles.backdrop}>
           <div style={{ flex: 1 }} onClick={onClose} />
-          <View className="rounded-t-sheet bg-background" style={styles.sheet}>
+          <View
+            className="rounded-t-sheet border border-b-0 border-outline bg-background"
+            style={styles.sheet}
+          >
             <Text role="heading" variant="title">
               Share
             </Text>

@@ -60,6 +60,14 @@ test('spot card without its videos', async ({ page, account, context }) => {
   await captureScreen(page, 'spots-card-offline');
 });
 
+test('spot card in a sheet', async ({ page, account }) => {
+  await signIn(page, account);
+  await pressButton(page, /^Jeju, \d+ videos/);
+  await pressCard(page, 'Seongsan Ilchulbong');
+  await expect(page.getByText('Watch from')).toBeVisible();
+  await captureScreen(page, 'spots-sheet');
+});
+
 for (const [state, geolocation] of Object.entries({
   nearby: { latitude: 35.115, longitude: 129.04 },
   'far-away': { latitude: 38.72, longitude: -9.14 },

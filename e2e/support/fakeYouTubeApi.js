@@ -1,5 +1,3 @@
-/* global window */
-
 // The part of the YouTube IFrame API that the player page uses, written from its documentation.
 
 const PlayerState = { UNSTARTED: -1, ENDED: 0, PLAYING: 1, PAUSED: 2, BUFFERING: 3, CUED: 5 };

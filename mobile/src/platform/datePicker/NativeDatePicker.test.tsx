@@ -1,9 +1,8 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-
-import { SheetHost } from '@/shared/ui/SheetHost';
 
 import { NativeDatePicker } from './NativeDatePicker';
 
@@ -21,14 +20,14 @@ const onClose = jest.fn();
 function createPicker() {
   return (
     <NavigationContainer>
-      <SheetHost>
+      <BottomSheetModalProvider>
         <NativeDatePicker
           title="Start date"
           initialDate="2027-03-05"
           onSelect={(date) => onSelect(date)}
           onClose={onClose}
         />
-      </SheetHost>
+      </BottomSheetModalProvider>
     </NavigationContainer>
   );
 }

@@ -25,6 +25,7 @@ export function PinView({ pin }: { pin: MapPin }): ReactNode {
 
   return (
     <View
+      aria-hidden
       collapsable={false}
       className="items-center justify-center"
       style={{ width: frameSize, height: frameSize }}

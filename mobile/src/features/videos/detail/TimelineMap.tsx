@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PlacesMap } from '@/features/places/PlacesMap';
@@ -28,6 +28,7 @@ export function TimelineMap({
   children,
 }: TimelineMapProps): ReactNode {
   const bottom = useSafeAreaInsets().bottom + ROW_MARGIN;
+  const rowHeight = RESERVED_ROW_HEIGHT * Math.min(useWindowDimensions().fontScale, 2);
   const isOffline = useIsOffline();
   const places = timeline.map(({ place }) => place);
   const pins = getFirstAppearances(timeline).map(({ place, pinNumber }): MapPin => ({
@@ -57,7 +58,7 @@ export function TimelineMap({
         pins={pins}
         fittedPoints={places}
         route={places}
-        insets={{ top: 0, bottom: bottom + RESERVED_ROW_HEIGHT }}
+        insets={{ top: 0, bottom: bottom + rowHeight }}
         onPinPress={handlePinPress}
       />
       <View className="absolute inset-x-2.5 rounded-row" style={{ ...floatingShadow, bottom }}>

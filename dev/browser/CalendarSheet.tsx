@@ -100,7 +100,8 @@ export function CalendarSheet({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  // The negative margin keeps the cells 44 points wide on the narrowest phone.
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -14 },
   cell: {
     width: `${100 / DAYS_PER_WEEK}%`,
     height: 44,

@@ -7,13 +7,7 @@ import { captureScreen } from '../support/capture';
 import { waitForMap } from '../support/map';
 import { openPlan, openTab, openVideo, pressButton, pressCard } from '../support/navigation';
 import { stallRequests, stubResponse } from '../support/network';
-import {
-  createFriends,
-  LONG_KOREAN_TITLE,
-  LONG_TITLE,
-  selectDate,
-  selectPlanOption,
-} from '../support/plans';
+import { createFriends, LONG_KOREAN_TITLE, LONG_TITLE, selectPlanOption } from '../support/plans';
 import { fetchItems, JEJU_VIDEO_TITLE, seedPlan } from '../support/seed';
 import { expect, test } from '../support/test';
 
@@ -130,7 +124,10 @@ test('Rename and Delete', async ({ page, account }) => {
 
   await pressButton(page, 'Cancel');
   await selectPlanOption(page, 'Rename');
-  await selectDate(page, 'End date', 'April 8, 2040');
+  await pressCard(page, 'End date');
+  await captureScreen(page, 'edit-plan-picker');
+
+  await pressButton(page, 'April 8, 2040');
   await pressButton(page, 'Save');
   await captureScreen(page, 'edit-plan-invalid');
 

@@ -14,6 +14,7 @@ import {
 const PYTHON = 'server/.venv/bin/python';
 const MANAGE = `${PYTHON} dev/server/manage.py`;
 const previewDirectory = path.join(OUTPUT_DIRECTORY, 'preview');
+const serverLogPath = path.join(OUTPUT_DIRECTORY, 'server.log');
 
 /** Redis, an SMTP server, the API with its Celery worker, and an export of the browser preview. */
 export const servers: PlaywrightTestConfig['webServer'] = [
@@ -33,7 +34,7 @@ export const servers: PlaywrightTestConfig['webServer'] = [
   },
   {
     name: 'api',
-    command: `${MANAGE} prepare_database --reset && ${MANAGE} serve --host 127.0.0.1 --port ${ports.api} --workers 2`,
+    command: `${MANAGE} prepare_database --reset && ${MANAGE} serve --host 127.0.0.1 --port ${ports.api} --workers 2 2>"${serverLogPath}"`,
     env: serverEnvironment,
     url: `${API_URL}/health`,
   },

@@ -10,6 +10,7 @@ import { Button } from '@/shared/ui/Button';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { ErrorState } from '@/shared/ui/ErrorState';
 import { Headline } from '@/shared/ui/Headline';
+import { IconButton } from '@/shared/ui/IconButton';
 import { Screen } from '@/shared/ui/Screen';
 import { TextButton } from '@/shared/ui/TextButton';
 import { useRefreshControl } from '@/shared/ui/useRefreshControl';

@@ -41,6 +41,12 @@ describe('a request', () => {
     expect(await result).toMatchObject({ code: 'timeout' });
   });
 
+  it.each(['', '{"id": "0f'])('treats the partial body %p as no connection', async (body) => {
+    const headers = { 'Content-Type': 'application/json' };
+    network.interceptRequests('GET /me', () => new Response(body, { headers }));
+    await expect(createTestClient().api.GET('/me')).rejects.toMatchObject({ code: 'network' });
+  });
+
   it.each([200, 401, 404, 502])(
     'treats an HTML page with status %i as no connection',
     async (status) => {

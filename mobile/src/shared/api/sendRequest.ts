@@ -15,9 +15,13 @@ async function readResponse(response: Response): Promise<Response> {
   if (!headers.get('Content-Type')?.includes('application/json')) {
     throw new ApiError('network', { status, retryAfterMs });
   }
-  if (response.ok) return new Response(await response.text(), { status });
 
-  const { code = 'network', fields } = (await response.json()) as Partial<ErrorBody>;
+  const text = await response.text();
+  // On Android, `text()` resolves with a partial body after a lost connection. Parsing rejects it.
+  const body: unknown = JSON.parse(text);
+  if (response.ok) return new Response(text, { status });
+
+  const { code = 'network', fields } = body as Partial<ErrorBody>;
   throw new ApiError(code, { status, fields, retryAfterMs });
 }
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { categoryColors } from '@/shared/theme/tokens';
 import { animateToRegion } from '@test/mocks/maps';
@@ -145,7 +145,28 @@ it.each([
   expect(onPress.mock.calls).toEqual(expectedCalls);
 });
 
+it('appends a new route after the mounted markers', async () => {
+  await renderReadyMap();
+  await screen.rerender(createMap({ route: [JEJU, BUSAN] }));
+
+  expect(getMap().children.at(-1)).toBe(screen.getByTestId('route'));
+});
+
 describe('marker', () => {
+  it('is appended after the mounted ones, whatever its pin’s index', async () => {
+    await renderReadyMap();
+    await screen.rerender(createMap({ pins: [{ ...pin, id: 'beach', label: 'Beach' }, pin] }));
+
+    const labels = screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel);
+    expect(labels).toEqual(['Market', 'Beach']);
+  });
+
+  it('has a higher zIndex when selected only on iOS', async () => {
+    await renderReadyMap({ pins: [{ ...pin, isSelected: true }] });
+
+    expect(getMarker().props.zIndex).toBe(Platform.OS === 'ios' ? 1 : 0);
+  });
+
   it('reports a press with its pin’s id', async () => {
     const onPinPress = jest.fn();
     await renderReadyMap({ onPinPress });

@@ -12,6 +12,7 @@ import { PinMarker } from './PinMarker';
 import type { MapViewProps } from './types';
 import { getViewportSize, useCameraFit, type MeasuredMapProps } from './useCameraFit';
 import { useIsScreenReaderEnabled } from './useIsScreenReaderEnabled';
+import { useMountOrder } from './useMountOrder';
 
 const CAMERA_ANIMATION_MS = 350;
 const ROUTE_DASH_PATTERN = [1, 7];
@@ -38,6 +39,21 @@ function MeasuredMap(props: MeasuredMapProps): ReactNode {
     if (isReady) moveCamera();
   }, [camera, isReady]);
 
+  const markers = pins.map((pin) => (
+    <PinMarker key={pin.id} pin={pin} hasTitle={isScreenReaderEnabled} onPress={onPinPress} />
+  ));
+  const routeLine = (
+    <Polyline
+      key="route"
+      coordinates={route.map(toCoordinate)}
+      strokeColor={colors.foreground}
+      strokeWidth={2.5}
+      lineCap="round"
+      lineDashPattern={ROUTE_DASH_PATTERN}
+    />
+  );
+  const overlays = useMountOrder(route.length > 1 ? [routeLine, ...markers] : markers);
+
   return (
     <MapView
       ref={mapRef}
@@ -62,18 +78,7 @@ function MeasuredMap(props: MeasuredMapProps): ReactNode {
       }}
       onPoiClick={({ nativeEvent }) => onPress?.(toLatLng(nativeEvent.coordinate))}
     >
-      {route.length > 1 && (
-        <Polyline
-          coordinates={route.map(toCoordinate)}
-          strokeColor={colors.foreground}
-          strokeWidth={2.5}
-          lineCap="round"
-          lineDashPattern={ROUTE_DASH_PATTERN}
-        />
-      )}
-      {pins.map((pin) => (
-        <PinMarker key={pin.id} pin={pin} hasTitle={isScreenReaderEnabled} onPress={onPinPress} />
-      ))}
+      {overlays}
     </MapView>
   );
 }

@@ -1,4 +1,5 @@
 import { memo, useEffect, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { Marker } from 'react-native-maps';
 import { shallowEqual } from 'react-redux';
 
@@ -37,7 +38,8 @@ function TrackedMarker({ pin, hasTitle, onPress }: PinMarkerProps): ReactNode {
       title={hasTitle ? pin.label : undefined}
       coordinate={toCoordinate(pin)}
       anchor={CENTER_ANCHOR}
-      zIndex={pin.isSelected ? 1 : 0}
+      // React Native reorders native children by `zIndex`, which breaks Android: see `useMountOrder`.
+      zIndex={pin.isSelected && Platform.OS === 'ios' ? 1 : 0}
       tracksViewChanges={drawnAppearance !== appearance}
       stopPropagation
       onPress={() => onPress?.(pin.id)}

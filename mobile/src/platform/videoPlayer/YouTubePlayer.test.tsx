@@ -60,6 +60,13 @@ it('pauses when it is suspended', async () => {
   expect(injectJavaScript.mock.calls).toEqual([['pauseVideo();']]);
 });
 
+it('pauses when the app enters the background', async () => {
+  await postMessage({ type: 'ready' });
+  device.appStateListeners.forEach((listener) => listener('background'));
+
+  expect(injectJavaScript.mock.calls).toEqual([['pauseVideo();']]);
+});
+
 it('reports the playback position', async () => {
   await postMessage({ type: 'time', seconds: 61 });
 

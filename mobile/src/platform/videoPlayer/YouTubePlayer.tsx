@@ -6,7 +6,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, AppState, StyleSheet, View } from 'react-native';
 import { WebView, type WebViewMessageEvent } from 'react-native-webview';
 
 import { fixedColors } from '@/shared/theme/tokens';
@@ -50,6 +50,15 @@ export function YouTubePlayer({
   useEffect(() => {
     if (isReady && isSuspended) webViewRef.current?.injectJavaScript('pauseVideo();');
   }, [isReady, isSuspended]);
+
+  // Android's web view keeps playing in the background, which YouTube's terms forbid.
+  useEffect(() => {
+    if (!isReady) return;
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status === 'background') webViewRef.current?.injectJavaScript('pauseVideo();');
+    });
+    return () => subscription.remove();
+  }, [isReady]);
 
   const reportFailure = useEffectEvent(onFailure);
   useEffect(() => {

@@ -6,6 +6,7 @@ import { useTheme } from '@/shared/theme/ThemeProvider';
 /** Returns a list's `refreshControl`. It shows progress for a pull, not for a background refetch. */
 export function useRefreshControl(
   refetch: () => Promise<unknown>,
+  isEnabled = true,
 ): ReactElement<RefreshControlProps> {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -17,6 +18,8 @@ export function useRefreshControl(
 
   return (
     <RefreshControl
+      // Disabling the control would also hide the progress of a running refresh.
+      enabled={isEnabled || isRefreshing}
       refreshing={isRefreshing}
       onRefresh={handleRefresh}
       tintColor={colors.brand}

@@ -60,6 +60,14 @@ describe('removal', () => {
 });
 
 describe('note', () => {
+  it('counts the typed characters', async () => {
+    await openHamdeokBeach();
+    await pressButton('Add a note');
+    await fillField('Note', '썰물');
+
+    expect(screen.getByText('2 / 500')).toBeOnTheScreen();
+  });
+
   it.each(['Save note', 'Close'])('shows on the row after %p', async (buttonName) => {
     await openHamdeokBeach();
     await pressButton('Add a note');

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { goOffline, goOnline, pressControl } from '@test/actions';
 import { network } from '@test/environment';
@@ -30,6 +30,18 @@ it.each([
   await performRowAction('Hamdeok Beach', actionName);
 
   expect(getRowNames()).toEqual(expectedNames);
+});
+
+it('disables pull to refresh during a drag', async () => {
+  await openSeededPlan({ items: [places.hamdeokBeach] });
+
+  // The event bubbles from the heading to the list.
+  await fireEvent(screen.getByRole('heading', { name: 'Places' }), 'dragStart');
+
+  await waitFor(() => {
+    const lists = screen.container.queryAll(({ props }) => Boolean(props.refreshControl));
+    expect(lists.map(({ props }) => props.refreshControl.props.enabled)).toContain(false);
+  });
 });
 
 it('sends nothing when the first row is moved up', async () => {

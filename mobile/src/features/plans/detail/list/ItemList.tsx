@@ -15,6 +15,7 @@ import type { LoadedPlan } from '../PlanLoader';
 import { DayHeader } from './DayHeader';
 import { ItemRow } from './ItemRow';
 import { getDropTarget, listEntries, type ListEntry } from './listEntries';
+import { useDragState } from './useDragState';
 
 /** The drag handles' column. Elsewhere the list leaves pans to the back swipe and pull to refresh. */
 const dragArea = { right: 0, width: PAGE_GUTTER + MIN_TOUCH_TARGET + 2 };
@@ -49,7 +50,9 @@ export function ItemList({
     draggedKeyRef.current = placeId;
   });
   const [panGesture] = useState(() => Gesture.Pan().hitSlop(dragArea).activeOffsetY([-4, 4]));
-  const refreshControl = useRefreshControl(refetch);
+  // On Android, dragging a row down from the top of the list would also pull to refresh.
+  const { isDragging, dragProps } = useDragState();
+  const refreshControl = useRefreshControl(refetch, !isDragging);
   const paddingBottom = useBottomPadding();
 
   function handleReorder({ to }: ReorderableListReorderEvent): void {
@@ -82,6 +85,7 @@ export function ItemList({
   return (
     <>
       <ReorderableList
+        {...dragProps}
         data={entries}
         keyExtractor={(entry) => entry.key}
         renderItem={renderEntry}

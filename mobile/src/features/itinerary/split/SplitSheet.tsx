@@ -35,9 +35,9 @@ export function SplitSheet({ plan, onClose }: { plan: Plan; onClose: () => void 
                 isDisabled={dayCount <= minDayCount}
                 onPress={() => setDayCount(dayCount - 1)}
               />
-              <Text aria-live="polite" variant="rowTitle">
-                {formatCount(dayCount, 'day')}
-              </Text>
+              <View aria-live="polite" collapsable={false}>
+                <Text variant="rowTitle">{formatCount(dayCount, 'day')}</Text>
+              </View>
               <IconButton
                 icon="add"
                 label="More days"

@@ -80,9 +80,11 @@ export function DayCountField({ control }: FieldProps): ReactNode {
           isDisabled={value === 0}
           onPress={() => onChange(value - 1)}
         />
-        <Text aria-live="polite" variant="rowTitle" className="flex-1 text-center">
-          {value === 0 ? 'Just a list, no days' : formatCount(value, 'day')}
-        </Text>
+        <View aria-live="polite" collapsable={false} className="flex-1">
+          <Text variant="rowTitle" className="text-center">
+            {value === 0 ? 'Just a list, no days' : formatCount(value, 'day')}
+          </Text>
+        </View>
         <IconButton
           icon="add"
           label="Add a day"

@@ -49,13 +49,14 @@ export function useCreatePlan({ navigation, route }: RootScreenProps<'CreatePlan
   const items = removeRepeatedPlaces(route.params?.items ?? []);
   const ownedPlans = plans.filter((plan) => plan.ownerId === user.id && plan.id !== planId);
 
-  async function createPlan({ title, startDate, endDate }: PlanValues): Promise<void> {
+  function createPlan({ title, startDate, endDate }: PlanValues): void {
     const inviteCode = generateInviteCode();
     enqueue({ type: 'createPlan', planId, title, startDate, endDate, inviteCode });
     if (items.length > 0) enqueue({ type: 'addItems', planId, items });
     allowLeaving();
     Keyboard.dismiss();
-    await shareInvite({ title, inviteCode, revision: UNSYNCED_REVISION });
+    // Not awaited: on iOS, a share that is cancelled inside the chosen app may never settle.
+    void shareInvite({ title, inviteCode, revision: UNSYNCED_REVISION });
     navigation.replace('Plan', { planId });
   }
 

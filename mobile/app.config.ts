@@ -114,7 +114,7 @@ export default function createConfig(): ExpoConfig {
     // Firebase's plugins fail without the project's files.
     plugins: hasFirebase ? [...plugins, ...firebasePlugins] : plugins,
     // Metro would cache an inlined variable, and so could reuse the address of an earlier build.
-    extra: { apiUrl: origin },
+    extra: { apiUrl: origin, hasFirebase },
     ios: {
       bundleIdentifier: APP_ID,
       buildNumber,

@@ -10,7 +10,7 @@ import type { Services } from '@/platform/services';
 const services: Services = {
   ...deviceServices,
   ...createNetworkServices(Constants.expoConfig?.extra?.apiUrl),
-  crashReporter: createCrashlyticsReporter(),
+  crashReporter: createCrashlyticsReporter(Constants.expoConfig?.extra?.hasFirebase),
 };
 
 registerRootComponent(() => <App services={services} />);

@@ -1,12 +1,14 @@
-import { getApps } from '@react-native-firebase/app';
-import { getCrashlytics, recordError, setUserId } from '@react-native-firebase/crashlytics';
+import type * as Crashlytics from '@react-native-firebase/crashlytics';
 
 import type { CrashReporter } from './services';
 
 /** In a build without the Firebase files, the reporter discards everything. */
-export function createCrashlyticsReporter(): CrashReporter {
-  if (getApps().length === 0) return { setUserId: () => {}, recordError: () => {} };
+export function createCrashlyticsReporter(hasFirebase: boolean): CrashReporter {
+  if (!hasFirebase) return { setUserId: () => {}, recordError: () => {} };
 
+  const { getCrashlytics, recordError, setUserId }: typeof Crashlytics =
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- An import throws where Firebase is not linked.
+    require('@react-native-firebase/crashlytics');
   // Creating the instance installs the library's handlers for uncaught errors and rejections.
   const crashlytics = getCrashlytics();
   return {

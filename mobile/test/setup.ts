@@ -1,8 +1,10 @@
+// The automatic cleanup first yields to the event loop, where library timers fire outside `act`.
+import '@testing-library/react-native/dont-cleanup-after-each';
 import './mocks/libraries';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { act, cleanup, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { toast } from 'sonner-native';
 
@@ -31,6 +33,7 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
+  await cleanup();
   await act(() => void toast.dismiss());
   jest.useRealTimers();
 });

@@ -29,14 +29,23 @@ function findHomeHeading() {
 }
 
 describe('Sign-in', () => {
-  it('leads a new user through Profile setup to Home, with no plans', async () => {
+  async function createAccount() {
     await renderApp({ user: null });
     await submitSignIn('hana@example.com');
     await fillField('Display name', 'Hana');
     await pressButton('Continue');
+  }
+
+  it('leads a new user through Profile setup to Home', async () => {
+    await createAccount();
 
     expect(await findHomeHeading()).toHaveTextContent('Where to, Hana?');
+  });
+
+  it('starts a new user with no plans', async () => {
+    await createAccount();
     await openTab('Plans');
+
     expect(screen.getByText('No plans yet')).toBeOnTheScreen();
   });
 

@@ -28,13 +28,20 @@ function getListedVideos() {
 describe('filters', () => {
   beforeEach(openSearch);
 
-  it('combines region, length and mood, and shows more once they are cleared', async () => {
+  it('combines region, length and mood', async () => {
     await submitSearch('Jeju');
     await pressControl('checkbox', '1–2 nights');
     await pressControl('checkbox', 'Food');
-    expect(getListedVideos()).toEqual([videos.jejuEastCoast, videos.jejuFood]);
 
+    expect(getListedVideos()).toEqual([videos.jejuEastCoast, videos.jejuFood]);
+  });
+
+  it('shows every video once the filters are cleared', async () => {
+    await submitSearch('Jeju');
+    await pressControl('checkbox', '1–2 nights');
+    await pressControl('checkbox', 'Food');
     await pressButton('Clear filters');
+
     expect(getListedVideos()).toEqual(Object.values(videos));
   });
 

@@ -196,10 +196,16 @@ describe('location', () => {
     expect(screen.getByText('Couldn’t find your location.')).toBeOnTheScreen();
   });
 
+  it('says when no spot is near', async () => {
+    device.location = LISBON;
+    await renderSpots();
+
+    expect(screen.getByText('No popular spots near you')).toBeOnTheScreen();
+  });
+
   it('leads to the most popular region when it is far from any spot', async () => {
     device.location = LISBON;
     await renderSpots();
-    expect(screen.getByText('No popular spots near you')).toBeOnTheScreen();
     await pressButton('Explore Jeju');
 
     expect(device.cameraFits).toEqual([getBoundsCorners(regions.jeju.bbox)]);

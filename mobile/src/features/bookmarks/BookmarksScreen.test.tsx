@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { UNDO_HOLD_MS } from '@/shared/sync/useWriteQueue';
 import {
@@ -120,6 +121,27 @@ it('leads to the magazine while no story is bookmarked', async () => {
   await pressButton('Open the magazine');
 
   expect(screen.getByText(cardNews.summary)).toBeOnTheScreen();
+});
+
+it('drops the filter with the last bookmark', async () => {
+  seedBookmark(cardNews);
+  await openBookmarks();
+  await pressControl('radio', 'Magazine');
+  await pressButton(`Remove bookmark: ${cardNews.title}`);
+  await pressButton('Find videos');
+  await pressButton(`Bookmark: ${video.title}`);
+  await openTab('Bookmarks');
+
+  expect(screen.getByText(video.title)).toBeOnTheScreen();
+});
+
+it('scrolls to the top on a second press of its tab', async () => {
+  seedBookmark(video);
+  await openBookmarks();
+  const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+  await openTab('Bookmarks');
+
+  await waitFor(() => expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 })));
 });
 
 it('shows a skeleton while the list loads', async () => {

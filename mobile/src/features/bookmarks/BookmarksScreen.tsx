@@ -1,8 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 
 import type { TabScreenProps } from '@/navigation/routes';
 import { getErrorMessage } from '@/shared/api/errorMessages';
+import type { Bookmark } from '@/shared/api/types';
 import { Chip, ChipRow } from '@/shared/ui/Chip';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { ErrorState } from '@/shared/ui/ErrorState';
@@ -23,6 +25,8 @@ const filters = [
 export function BookmarksScreen({ navigation }: TabScreenProps<'Bookmarks'>): ReactNode {
   const list = useBookmarkList();
   const refreshControl = useRefreshControl(list.refetch);
+  const listRef = useRef<FlashListRef<Bookmark>>(null);
+  useScrollToTop(listRef);
   const isLoading = !list.data && !list.error;
 
   function renderPlaceholder(): ReactElement {
@@ -94,6 +98,7 @@ export function BookmarksScreen({ navigation }: TabScreenProps<'Bookmarks'>): Re
   return (
     <Screen>
       <FlashList
+        ref={listRef}
         data={list.data}
         keyExtractor={(bookmark) => bookmark.targetId}
         renderItem={({ item }) => (

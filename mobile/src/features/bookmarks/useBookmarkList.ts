@@ -23,6 +23,9 @@ export function useBookmarkList(): BookmarkList {
   const { data, error, refetch } = useBookmarks();
   const [selectedType, setSelectedType] = useState<BookmarkTargetType | null>(null);
 
+  // An empty list hides its filter chips, so a kept filter would hide the next bookmark.
+  if (selectedType && data?.length === 0) setSelectedType(null);
+
   function openBookmark({ article, targetId }: Bookmark): void {
     if (article) openArticle(article);
     else navigation.navigate('Video', { videoId: targetId });

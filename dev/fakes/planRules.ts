@@ -1,4 +1,4 @@
-import { MAX_OWNED_PLANS, MAX_PLAN_ITEMS } from '@/shared/api/limits';
+import { MAX_OWNED_PLANS, MAX_PLAN_ITEMS, MAX_TITLE_LENGTH } from '@/shared/api/limits';
 import type { Plan, User } from '@/shared/api/types';
 import type { PlanWrite } from '@/shared/sync/writes';
 
@@ -6,7 +6,6 @@ import { DomainError } from './errors';
 
 const INVITE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 const INVITE_CODE_LENGTH = 10;
-const MAX_TITLE_LENGTH = 40;
 
 export function createInviteCode(): string {
   const randomValues = crypto.getRandomValues(new Uint8Array(INVITE_CODE_LENGTH));

@@ -132,7 +132,7 @@ test('Rename and Delete', async ({ page, account }) => {
   await captureScreen(page, 'edit-plan-invalid');
 
   await pressButton(page, 'Clear end date');
-  await pressButton(page, 'Remove a day');
+  await pressButton(page, 'Fewer days');
   await captureScreen(page, 'edit-plan-day-count');
 
   await pressButton(page, 'Save');

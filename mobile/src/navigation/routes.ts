@@ -25,7 +25,7 @@ export type RootParams = {
   CardNews: { articleId: string };
   Slot: undefined;
   CreatePlan: { title?: string; items?: NewPlanItem[] } | undefined;
-  EditPlan: { planId: string };
+  EditPlan: { planId: string; mode: 'rename' | 'dayCount' };
   Plan: { planId: string };
   PlanMap: { planId: string; day?: number };
   AddPlace: { planId: string; day?: number };
@@ -47,7 +47,6 @@ export type TabScreenProps<Name extends keyof TabParams> = CompositeScreenProps<
 
 // Types the result of `useNavigation()`, by declaration merging.
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends RootParams {}

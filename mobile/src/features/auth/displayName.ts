@@ -4,14 +4,14 @@ import { z } from 'zod';
 import { getData } from '@/shared/api/client';
 import type { User } from '@/shared/api/types';
 import { useApi } from '@/shared/api/useApi';
+import { countCharacters } from '@/shared/format/text';
 import { useSession } from '@/shared/session/useSession';
 
 const MIN_LENGTH = 2;
 const MAX_LENGTH = 20;
 
 function hasValidLength(displayName: string): boolean {
-  // The server counts code points, and `String.length` counts UTF-16 units.
-  const { length } = [...displayName];
+  const length = countCharacters(displayName);
   return length >= MIN_LENGTH && length <= MAX_LENGTH;
 }
 
@@ -22,7 +22,7 @@ export const displayNameSchema = z.object({
     .refine(hasValidLength, `Use ${MIN_LENGTH} to ${MAX_LENGTH} characters.`),
 });
 
-export type DisplayNameValues = z.infer<typeof displayNameSchema>;
+type DisplayNameValues = z.infer<typeof displayNameSchema>;
 
 export function useUpdateDisplayName(): UseMutationResult<User, Error, DisplayNameValues> {
   const api = useApi();

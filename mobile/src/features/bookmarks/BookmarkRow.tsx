@@ -2,11 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { PendingMark } from '@/features/plans/detail/item/PendingMark';
 import type { Bookmark } from '@/shared/api/types';
 import { useIsBookmarkPending } from '@/shared/sync/useSyncStatus';
 import { Icon } from '@/shared/ui/Icon';
 import { IconButton } from '@/shared/ui/IconButton';
+import { PendingMark } from '@/shared/ui/PendingMark';
 import { Picture } from '@/shared/ui/Picture';
 import { Skeleton } from '@/shared/ui/Skeleton';
 import { Text } from '@/shared/ui/Text';

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { getPlanCover } from '@/features/plans/list/planCover';
 import { formatPlanDetails } from '@/features/plans/list/planDetails';
-import { formatCountdown, getTripStatus, sortPlans } from '@/features/plans/list/planSchedule';
+import { formatCountdown, getScheduleStatus, sortPlans } from '@/features/plans/list/planSchedule';
 import type { Plan } from '@/shared/api/types';
 import { usePlans } from '@/shared/sync/usePlans';
 import { Button } from '@/shared/ui/Button';
@@ -27,7 +27,7 @@ export function NextTripCard(): ReactNode {
   const countdown = plan && formatCountdown(plan);
   if (!plan || !countdown) return null;
 
-  const isOngoing = getTripStatus(plan) === 'ongoing';
+  const isOngoing = getScheduleStatus(plan) === 'ongoing';
   const details = (isOngoing && formatNextPlace(plan)) || formatPlanDetails(plan);
   return (
     <View className="mx-gutter gap-2.5 rounded-card border border-outline bg-card p-2.5">

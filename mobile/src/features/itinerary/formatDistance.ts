@@ -1,5 +1,7 @@
-import type { PlanItem } from '@/shared/api/types';
+import type { Plan, PlanItem } from '@/shared/api/types';
+import { formatCount } from '@/shared/format/text';
 
+import { getDayItems, type Day } from './days';
 import { getRouteLengthKm } from './routing/distances';
 
 /** Returns "850 m", "13.7 km" or "1,204 km". */
@@ -14,4 +16,11 @@ export function formatDistance(distanceKm: number): string {
 export function formatRouteLength(items: PlanItem[]): string | null {
   if (items.length < 2) return null;
   return `${formatDistance(getRouteLengthKm(items.map((item) => item.place)))} straight line`;
+}
+
+/** Returns the route length of `day`, or its number of places if they form no route. */
+export function formatDaySummary(plan: Plan, day: Day): string {
+  const items = getDayItems(plan, day);
+  const routeLength = day === null ? null : formatRouteLength(items);
+  return routeLength ?? formatCount(items.length, 'place');
 }

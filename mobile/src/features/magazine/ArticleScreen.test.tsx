@@ -59,10 +59,10 @@ it('shares the title and the body URL', async () => {
   expect(device.sharedMessages).toEqual([`${article.title}\n${article.bodyUrl}`]);
 });
 
-it('reports a share sheet that fails to open', async () => {
+it('copies the link if the share sheet fails', async () => {
   await renderApp({ services: { shareText: () => Promise.reject(new Error('No activity')) } });
   await pressCard(article.title);
   await pressButton('Share');
 
-  expect(await screen.findByText('Couldn’t share this story.')).toBeOnTheScreen();
+  expect(device.copiedTexts).toEqual([`${article.title}\n${article.bodyUrl}`]);
 });

@@ -2,25 +2,22 @@ import type { ReactNode } from 'react';
 
 import { BookmarkButton } from '@/features/bookmarks/BookmarkButton';
 import type { RootScreenProps } from '@/navigation/routes';
-import { useServices } from '@/platform/services';
 import type { Article } from '@/shared/api/types';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Screen } from '@/shared/ui/Screen';
-import { showToast } from '@/shared/ui/toast';
 import { TopBar } from '@/shared/ui/TopBar';
+import { useShareText } from '@/shared/ui/useShareText';
 
 import { ArticleError } from './ArticleError';
 import { ArticlePage, ArticlePageSkeleton } from './ArticlePage';
 import { useArticle } from './queries';
 
 export function ArticleScreen({ route }: RootScreenProps<'Article'>): ReactNode {
-  const { shareText } = useServices();
+  const shareText = useShareText();
   const { data: article, error, refetch } = useArticle(route.params.articleId);
 
   function shareArticle({ title, bodyUrl }: Article): void {
-    shareText(`${title}\n${bodyUrl}`).catch(() => {
-      showToast('Couldn’t share this story.', { tone: 'error' });
-    });
+    void shareText({ message: `${title}\n${bodyUrl}`, fallbackNotice: 'Link copied' });
   }
 
   if (!article?.bodyUrl) {

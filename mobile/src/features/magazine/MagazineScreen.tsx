@@ -60,6 +60,7 @@ export function MagazineScreen({ navigation }: RootScreenProps<'Magazine'>): Rea
             ? { label: 'Show all stories', onPress: () => setSelectedKind(undefined) }
             : {
                 label: 'Find videos',
+                icon: 'search',
                 onPress: () => navigation.popTo('Tabs', { screen: 'Search' }),
               }
         }

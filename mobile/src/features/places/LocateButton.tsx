@@ -5,12 +5,7 @@ import { IconButton } from '@/shared/ui/IconButton';
 
 import { useUserLocation } from './useUserLocation';
 
-interface LocateButtonProps {
-  onLocate: (point: LatLng) => void;
-  className?: string;
-}
-
-export function LocateButton({ onLocate, className }: LocateButtonProps): ReactNode {
+export function LocateButton({ onLocate }: { onLocate: (point: LatLng) => void }): ReactNode {
   const { isLocating, requestLocation } = useUserLocation();
 
   async function locateUser(): Promise<void> {
@@ -25,7 +20,6 @@ export function LocateButton({ onLocate, className }: LocateButtonProps): ReactN
       variant="floating"
       isDisabled={isLocating}
       onPress={() => void locateUser()}
-      className={className}
     />
   );
 }

@@ -4,6 +4,6 @@ import { joinDetails } from '@/shared/format/text';
 
 /** Returns "No. 1 in Jeju · Sight", or "Jeju · Sight" for a place without a rank. */
 export function formatSpotOverline({ regionName, regionRank, category }: PlaceDetail): string {
-  const standing = regionName && regionRank ? `No. ${regionRank} in ${regionName}` : regionName;
-  return joinDetails(standing, categoryLabels[category]);
+  const regionText = regionName && regionRank ? `No. ${regionRank} in ${regionName}` : regionName;
+  return joinDetails(regionText, categoryLabels[category]);
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { AddToPlanButton } from '@/features/plans/addToPlan/AddToPlanButton';
 import type { Attraction } from '@/shared/api/types';
 import { categoryLabels } from '@/shared/format/labels';
 import { formatCount } from '@/shared/format/text';
 import { CategoryTile } from '@/shared/ui/CategoryIcon';
-import { IconButton } from '@/shared/ui/IconButton';
 import { ListRow } from '@/shared/ui/ListRow';
 
 interface AttractionRowProps {
@@ -33,12 +33,7 @@ export function AttractionRow({
           onPress={onOpen}
         />
       </View>
-      <IconButton
-        icon={isPlanned ? 'checkmark' : 'add'}
-        label={`Add to plan: ${place.name}`}
-        variant={isPlanned ? 'positive' : 'outlined'}
-        onPress={onAdd}
-      />
+      <AddToPlanButton placeName={place.name} isPlanned={isPlanned} onPress={onAdd} />
     </View>
   );
 }

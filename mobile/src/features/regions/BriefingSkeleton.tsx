@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { VideoCardSkeleton } from '@/features/videos/VideoCardSkeleton';
+import { RowSkeleton } from '@/shared/ui/RowsSkeleton';
 import { Skeleton, SkeletonGroup } from '@/shared/ui/Skeleton';
 
 export function BriefingSkeleton({ coverHeight }: { coverHeight: number }): ReactNode {
@@ -15,15 +16,11 @@ export function BriefingSkeleton({ coverHeight }: { coverHeight: number }): Reac
           <VideoCardSkeleton size="compact" />
         </View>
         <Skeleton className="mt-3 h-6 w-32 rounded-full" />
-        {[0, 1, 2].map((index) => (
-          <View key={index} className="flex-row items-center gap-3 py-1">
-            <Skeleton className="h-11 w-11 rounded-thumbnail" />
-            <View className="flex-1 gap-2">
-              <Skeleton className="h-4 w-2/3 rounded-full" />
-              <Skeleton className="h-3 w-1/3 rounded-full" />
-            </View>
-          </View>
-        ))}
+        <View>
+          <RowSkeleton />
+          <RowSkeleton />
+          <RowSkeleton />
+        </View>
       </View>
     </SkeletonGroup>
   );

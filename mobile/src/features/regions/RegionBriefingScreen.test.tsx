@@ -66,6 +66,14 @@ it('adds an attraction to a plan', async () => {
   expect(server.plans.getPlan(mina, plan.id).items).toMatchObject([{ placeId: market.id }]);
 });
 
+it('tells screen readers that an attraction is in a plan', async () => {
+  seedPlan({ items: [market] });
+  await openBusanBriefing();
+
+  const name = `Add to plan: ${market.name}, already in a plan`;
+  expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+});
+
 it('searches for every video of the region', async () => {
   await openBusanBriefing();
   await pressButton('See all: Popular videos');

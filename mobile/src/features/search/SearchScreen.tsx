@@ -3,6 +3,7 @@ import { View, type TextInput } from 'react-native';
 
 import { SpotSheet } from '@/features/places/SpotSheet';
 import type { TabScreenProps } from '@/navigation/routes';
+import { MAX_QUERY_LENGTH } from '@/shared/api/limits';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { Screen } from '@/shared/ui/Screen';
 import { SearchField } from '@/shared/ui/SearchField';
@@ -15,8 +16,6 @@ import { RecentSearchList } from './RecentSearchList';
 import { SuggestionList } from './SuggestionList';
 import { useSearchScreen } from './useSearchScreen';
 import { VideoResults } from './VideoResults';
-
-const MAX_TEXT_LENGTH = 200;
 
 export function SearchScreen({ route: { params } }: TabScreenProps<'Search'>): ReactNode {
   const search = useSearchScreen(params);
@@ -67,7 +66,7 @@ export function SearchScreen({ route: { params } }: TabScreenProps<'Search'>): R
           ref={inputRef}
           label="Search videos"
           placeholder="Region, place or YouTube link"
-          maxLength={MAX_TEXT_LENGTH}
+          maxLength={MAX_QUERY_LENGTH}
           value={filters.text}
           onFocus={search.startTyping}
           onChangeText={search.changeText}

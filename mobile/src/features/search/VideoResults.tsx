@@ -50,7 +50,12 @@ export function VideoResults({ filters, header, emptyState }: VideoResultsProps)
         />
       );
     }
-    return query.data.length === 0 ? emptyState : <NextPageFooter query={query} />;
+    if (query.data.length === 0) return emptyState;
+    return (
+      <View className="px-gutter">
+        <NextPageFooter query={query} />
+      </View>
+    );
   }
 
   return (

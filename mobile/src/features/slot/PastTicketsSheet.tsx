@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { RowsSkeleton } from '@/features/plans/RowsSkeleton';
 import { getErrorMessage } from '@/shared/api/errorMessages';
 import type { SlotResult } from '@/shared/api/types';
 import { formatDate } from '@/shared/format/dates';
@@ -11,6 +10,7 @@ import { ErrorState } from '@/shared/ui/ErrorState';
 import { ListRow } from '@/shared/ui/ListRow';
 import { NextPageFooter } from '@/shared/ui/NextPageFooter';
 import { Picture } from '@/shared/ui/Picture';
+import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
 import { Sheet } from '@/shared/ui/Sheet';
 import { Text } from '@/shared/ui/Text';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { MAX_TITLE_LENGTH } from '@/features/plans/form/planSchema';
 import { createPlanItem } from '@/features/videos/planItem';
 import { getErrorMessage } from '@/shared/api/errorMessages';
+import { MAX_TITLE_LENGTH } from '@/shared/api/limits';
 import { useVideoDetail } from '@/shared/sync/useVideoDetail';
 import { TextButton } from '@/shared/ui/TextButton';
 import { showToast } from '@/shared/ui/toast';

@@ -7,7 +7,6 @@ import { useApi } from '@/shared/api/useApi';
 
 export interface VideoFilters {
   region?: string;
-  regionId?: string;
   length?: TripLength;
   moods?: Mood[];
   creator?: string;

@@ -9,7 +9,7 @@ const messageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('error'), code: z.number() }),
 ]);
 
-export type PlayerMessage = z.infer<typeof messageSchema>;
+type PlayerMessage = z.infer<typeof messageSchema>;
 
 /** Returns `null` for any other text, since every frame of the page can post to the app. */
 export function parsePlayerMessage(text: string): PlayerMessage | null {

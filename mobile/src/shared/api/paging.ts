@@ -6,7 +6,7 @@ export interface Page<Row> {
 }
 
 /** The `cursor` query parameter. The first page has none. */
-export type Cursor = string | undefined;
+type Cursor = string | undefined;
 
 function getNextCursor({ next }: Pick<Page<unknown>, 'next'>): Cursor {
   return next ? (new URL(next).searchParams.get('cursor') ?? undefined) : undefined;

@@ -17,7 +17,6 @@ export type Mood = Schemas['Mood'];
 export type Place = Schemas['Place'];
 export type PlaceAppearance = Schemas['PlaceAppearance'];
 export type PlaceDetail = Schemas['PlaceDetail'];
-export type PlaceSource = Schemas['PlaceSource'];
 export type PlaceSummary = Schemas['PlaceSummary'];
 export type Plan = Schemas['Plan'];
 export type PlanItem = Schemas['PlanItem'];

@@ -1,7 +1,25 @@
-import { format, isSameMonth, isSameYear, isThisYear, parseISO } from 'date-fns';
+import {
+  differenceInCalendarDays,
+  format,
+  isSameMonth,
+  isSameYear,
+  isThisYear,
+  parseISO,
+} from 'date-fns';
 
 /** A calendar date as `YYYY-MM-DD`. date-fns' `parseISO` reads it as local midnight. */
 export type DateString = string;
+
+export interface DateRange {
+  startDate: DateString | null;
+  endDate: DateString | null;
+}
+
+/** Returns the inclusive number of days between the dates, or `null` unless both are set. */
+export function countDatedDays({ startDate, endDate }: DateRange): number | null {
+  if (!startDate || !endDate) return null;
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate)) + 1;
+}
 
 /** Uses the local date components, because `toISOString` shifts the day outside UTC. */
 export function toDateString(date: Date): DateString {

@@ -3,6 +3,11 @@ export function formatCount(count: number, singularNoun: string): string {
   return `${count.toLocaleString('en-US')} ${singularNoun}${count === 1 ? '' : 's'}`;
 }
 
+/** Counts code points, as the server does. `text.length` would count an emoji twice. */
+export function countCharacters(text: string): number {
+  return [...text].length;
+}
+
 /** Joins the non-empty `parts` with middle dots. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

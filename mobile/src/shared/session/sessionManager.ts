@@ -11,7 +11,7 @@ import { showDuplicateItems, showSaveFailure, showSessionEnded } from './notices
 import { getRecentSearchesKey } from './recentSearchesKey';
 import { clearSession, loadSession, saveSession, saveUser } from './sessionStorage';
 
-export interface SessionState {
+interface SessionState {
   user: User | null;
   dataLayer: DataLayer;
 }

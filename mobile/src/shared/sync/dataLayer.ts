@@ -13,7 +13,7 @@ import { createSyncStore, type SyncStore } from './store';
 import { SyncEngine } from './syncEngine';
 
 /** All that the data layer needs from outside. It uses no React Native, so it also runs in Node. */
-export interface DataEnvironment {
+interface DataEnvironment {
   apiUrl: string;
   fetch: Fetch;
   connectRealtime: ConnectRealtime;

@@ -1,5 +1,8 @@
 import type { Bookmark, NewPlanItem, Plan, PlanItem } from '@/shared/api/types';
 
+/** The revision of a plan whose creation is still in the write queue. */
+export const UNSYNCED_REVISION = 0;
+
 export type PlanChanges = Partial<Pick<Plan, 'title' | 'startDate' | 'endDate' | 'dayCount'>>;
 export type ItemChanges = Partial<Pick<PlanItem, 'day' | 'note' | 'visited'>>;
 export type DayAssignment = Pick<PlanItem, 'placeId' | 'day'>;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { Button } from './Button';
+import { CenteredMessage } from './CenteredMessage';
 import type { IconName } from './Icon';
 import { SceneFan, type SceneFanProps } from './SceneFan';
-import { StateMessage } from './StateMessage';
 
 interface EmptyStateProps extends Partial<SceneFanProps> {
   title: string;
@@ -18,12 +18,12 @@ export function EmptyState({
   sceneNames = ['bridgeDusk', 'lighthouseBeach', 'teaTerraces'],
 }: EmptyStateProps): ReactNode {
   return (
-    <StateMessage
+    <CenteredMessage
       illustration={<SceneFan sceneNames={sceneNames} />}
       title={title}
       message={message}
     >
       {action && <Button {...action} className="min-w-[150px] px-7" />}
-    </StateMessage>
+    </CenteredMessage>
   );
 }

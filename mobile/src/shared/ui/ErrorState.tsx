@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from './Button';
-import { Icon, type IconName } from './Icon';
-import { StateMessage } from './StateMessage';
+import { CenteredMessage } from './CenteredMessage';
+import { Icon } from './Icon';
 
 interface ErrorStateProps {
   /** What failed, such as "Couldn’t load videos". */
@@ -11,33 +11,19 @@ interface ErrorStateProps {
   /** The cause, usually from `getErrorMessage`. */
   message: string;
   onRetry: () => void;
-  isRetrying?: boolean;
-  icon?: IconName;
 }
 
-export function ErrorState({
-  title,
-  message,
-  onRetry,
-  isRetrying,
-  icon = 'cloud-offline-outline',
-}: ErrorStateProps): ReactNode {
+export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactNode {
   const illustration = (
     <View className="rounded-full border border-dashed border-outline p-2.5">
       <View className="h-20 w-20 items-center justify-center rounded-full bg-brand-subtle">
-        <Icon name={icon} size={34} color="brand" />
+        <Icon name="cloud-offline-outline" size={34} color="brand" />
       </View>
     </View>
   );
   return (
-    <StateMessage illustration={illustration} title={title} message={message}>
-      <Button
-        label="Retry"
-        icon="refresh"
-        isLoading={isRetrying}
-        onPress={onRetry}
-        className="min-w-[150px]"
-      />
-    </StateMessage>
+    <CenteredMessage illustration={illustration} title={title} message={message}>
+      <Button label="Retry" icon="refresh" onPress={onRetry} className="min-w-[150px]" />
+    </CenteredMessage>
   );
 }

@@ -24,7 +24,6 @@ interface ListRowProps {
   /** Draws a checked indicator in a muted colour, for a state that a press does not change. */
   isLocked?: boolean;
   isDestructive?: boolean;
-  isDisabled?: boolean;
   hasDivider?: boolean;
 }
 
@@ -40,20 +39,17 @@ export function ListRow({
   isChecked = false,
   isLocked = false,
   isDestructive = false,
-  isDisabled = false,
   hasDivider = false,
 }: ListRowProps): ReactNode {
   const color = isDestructive ? 'destructive' : 'foreground';
   const dividerClass = hasDivider ? 'border-b border-outline' : '';
-  const opacityClass = isDisabled ? 'opacity-40' : '';
   return (
     <Pressable
       role={role}
       aria-label={subtitle ? `${title}, ${subtitle}` : title}
       aria-checked={role === 'button' ? undefined : isChecked}
-      disabled={isDisabled}
       onPress={() => onPress()}
-      className={`min-h-14 flex-row items-center gap-3 py-2 active:opacity-60 ${dividerClass} ${opacityClass}`}
+      className={`min-h-14 flex-row items-center gap-3 py-2 active:opacity-60 ${dividerClass}`}
     >
       {leading}
       {icon && (

@@ -144,3 +144,13 @@ describe('day', () => {
     ).toBeOnTheScreen();
   });
 });
+
+it('moves to day 1 when another member splits the list into days', async () => {
+  const plan = await openSeededPlan({ members: [jun], items: [places.hamdeokBeach] });
+  await pressPlanOption('Day guide');
+
+  const items = [{ placeId: places.hamdeokBeach.id, day: 1 }];
+  await applyRemoteWrite(jun, { type: 'assignDays', planId: plan.id, items, dayCount: 1 });
+
+  expect(screen.getByText('Day guide · Day 1 of 1')).toBeOnTheScreen();
+});

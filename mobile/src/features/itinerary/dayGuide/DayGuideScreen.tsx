@@ -21,7 +21,7 @@ import { useStableCallback } from '@/shared/ui/useStableCallback';
 
 import { DayPickerSheet } from '../DayPickerSheet';
 import { isUsingDays } from '../days';
-import { DayCompleteCard } from './DayCompleteCard';
+import { AllVisitedCard } from './AllVisitedCard';
 import { GuideRow } from './GuideRow';
 import { NextPlaceCard } from './NextPlaceCard';
 import { useDayGuide } from './useDayGuide';
@@ -68,7 +68,7 @@ function DayGuide({
         />
       )}
       {!nextStep && items.length > 0 && (
-        <DayCompleteCard items={items} nextDay={nextDay} onSelectDay={selectDay} />
+        <AllVisitedCard items={items} nextDay={nextDay} onSelectDay={selectDay} />
       )}
       {items.length === 0 && (
         <EmptyState

@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { PendingMark } from '@/features/plans/detail/item/PendingMark';
 import type { PlanItem } from '@/shared/api/types';
 import { Icon } from '@/shared/ui/Icon';
+import { PendingMark } from '@/shared/ui/PendingMark';
 import { Text } from '@/shared/ui/Text';
 
 import { formatDistance } from '../formatDistance';

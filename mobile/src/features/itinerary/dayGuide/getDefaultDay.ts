@@ -1,4 +1,4 @@
-import { getCurrentDay, getTripStatus } from '@/features/plans/list/planSchedule';
+import { getCurrentDay, getScheduleStatus } from '@/features/plans/list/planSchedule';
 import type { Plan } from '@/shared/api/types';
 
 import { getDayItems, isUsingDays, listDays, type Day } from '../days';
@@ -9,7 +9,7 @@ import { getDayItems, isUsingDays, listDays, type Day } from '../days';
  */
 export function getDefaultDay(plan: Plan): Day {
   if (!isUsingDays(plan)) return null;
-  if (plan.startDate && getTripStatus(plan) === 'ongoing') return getCurrentDay(plan.startDate);
+  if (plan.startDate && getScheduleStatus(plan) === 'ongoing') return getCurrentDay(plan.startDate);
   const firstUnfinishedDay = listDays(plan).find((day) =>
     getDayItems(plan, day).some((item) => !item.visited),
   );

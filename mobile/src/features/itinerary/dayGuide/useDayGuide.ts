@@ -7,7 +7,7 @@ import { getDistanceKm } from '@/shared/geo/distance';
 import { formatDayName, getDayItems, isUsingDays, listDays, type Day } from '../days';
 import { getDefaultDay } from './getDefaultDay';
 
-export interface GuideStep {
+interface GuideStep {
   item: PlanItem;
   number: number;
   /** The straight-line distance from the place before `item`; 0 for the day's first place. */
@@ -29,6 +29,12 @@ interface DayGuide {
 export function useDayGuide(plan: Plan, initialDay: number | undefined): DayGuide {
   // The default is read once, so that ticking a day's last place does not switch the day.
   const [selectedDay, selectDay] = useState(() => initialDay ?? getDefaultDay(plan));
+  // A split by another member moves the places of a simple list out of the unscheduled group.
+  const [wasUsingDays, setWasUsingDays] = useState(isUsingDays(plan));
+  if (wasUsingDays !== isUsingDays(plan)) {
+    setWasUsingDays(isUsingDays(plan));
+    selectDay(getDefaultDay(plan));
+  }
   // Another member can shorten the trip while the guide is open.
   const day = (selectedDay ?? 0) > plan.dayCount ? getDefaultDay(plan) : selectedDay;
 

@@ -2,8 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { goOffline, pressButton, pressControl } from '@test/actions';
 import { network } from '@test/environment';
-import { places } from '@test/fixtures';
-import { getRowNames, getSavedNames, getSavedPlan, openSeededPlan } from '@test/planDetail';
+import { jun, mina, places } from '@test/fixtures';
+import {
+  applyRemoteWrite,
+  getRowNames,
+  getSavedNames,
+  getSavedPlan,
+  openSeededPlan,
+} from '@test/planDetail';
 
 const dates = { startDate: '2027-04-09', endDate: '2027-04-10' };
 const items = [
@@ -66,4 +72,21 @@ it('keeps every day that already has a place', async () => {
   await openPreview({ dayCount: 2, items: [...items, { place: places.olleMarket, day: 2 }] });
 
   expect(screen.getByRole('button', { name: 'Fewer days' })).toBeDisabled();
+});
+
+it('follows dates that the owner shortens during the preview', async () => {
+  const plan = await openSeededPlan({
+    owner: jun,
+    members: [mina],
+    startDate: '2027-04-09',
+    endDate: '2027-04-10',
+    items: [places.hamdeokBeach, places.olleMarket],
+  });
+  await pressButton('Split into days');
+  const changes = { endDate: '2027-04-09' };
+  await applyRemoteWrite(jun, { type: 'updatePlan', planId: plan.id, changes });
+
+  await pressButton('Use these days');
+
+  expect(getSavedNames(plan, 1)).toHaveLength(2);
 });

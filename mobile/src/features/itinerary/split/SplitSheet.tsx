@@ -2,15 +2,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Plan } from '@/shared/api/types';
-import { formatCount } from '@/shared/format/text';
 import { Button } from '@/shared/ui/Button';
-import { IconButton } from '@/shared/ui/IconButton';
 import { Sheet } from '@/shared/ui/Sheet';
-import { Text } from '@/shared/ui/Text';
 
 import { hasDateRange } from '../days';
 import { ProposalMap, ProposedDayRow } from './ProposalPreview';
 import { useSplitProposal } from './useSplitProposal';
+import { DayCountStepper } from '../DayCountStepper';
 
 export function SplitSheet({ plan, onClose }: { plan: Plan; onClose: () => void }): ReactNode {
   const { dayCount, minDayCount, maxDayCount, setDayCount, proposedDays, applyProposal } =
@@ -28,23 +26,12 @@ export function SplitSheet({ plan, onClose }: { plan: Plan; onClose: () => void 
         {/* Above the days, so that it stays in view however many there are. */}
         <View className="my-1 flex-row flex-wrap gap-2">
           {!hasDateRange(plan) && (
-            <View className="min-h-[52px] grow flex-row items-center justify-between rounded-full border border-outline bg-card px-1">
-              <IconButton
-                icon="remove"
-                label="Fewer days"
-                isDisabled={dayCount <= minDayCount}
-                onPress={() => setDayCount(dayCount - 1)}
-              />
-              <View aria-live="polite" collapsable={false}>
-                <Text variant="rowTitle">{formatCount(dayCount, 'day')}</Text>
-              </View>
-              <IconButton
-                icon="add"
-                label="More days"
-                isDisabled={dayCount >= maxDayCount}
-                onPress={() => setDayCount(dayCount + 1)}
-              />
-            </View>
+            <DayCountStepper
+              value={dayCount}
+              min={minDayCount}
+              max={maxDayCount}
+              onChange={setDayCount}
+            />
           )}
           <Button
             label="Use these days"

@@ -7,6 +7,7 @@ import { useWriteQueue } from '@/shared/sync/useWriteQueue';
 import { showToast } from '@/shared/ui/toast';
 
 import { splitIntoDays, type ProposedDay } from './splitIntoDays';
+import { hasDateRange } from '../days';
 
 const SUGGESTED_PLACES_PER_DAY = 6;
 
@@ -29,7 +30,7 @@ export function useSplitProposal(plan: Plan): SplitProposal {
   // Splitting never takes a day away from a place that has one.
   const minDayCount = Math.max(1, ...items.map((item) => item.day ?? 1));
   const maxDayCount = Math.min(MAX_PLAN_DAYS, Math.max(plan.dayCount, items.length));
-  const dayCount = Math.max(chosenDayCount, minDayCount);
+  const dayCount = hasDateRange(plan) ? plan.dayCount : Math.max(chosenDayCount, minDayCount);
   const proposedDays = splitIntoDays(items, dayCount).filter((day) => day.addedItems.length > 0);
 
   function applyProposal(): void {

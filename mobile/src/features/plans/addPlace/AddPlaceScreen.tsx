@@ -4,10 +4,12 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import type { RootScreenProps } from '@/navigation/routes';
 import { getErrorMessage } from '@/shared/api/errorMessages';
+import { MAX_QUERY_LENGTH } from '@/shared/api/limits';
 import type { Plan } from '@/shared/api/types';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { ErrorState } from '@/shared/ui/ErrorState';
 import { Headline } from '@/shared/ui/Headline';
+import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
 import { Screen } from '@/shared/ui/Screen';
 import { SearchField } from '@/shared/ui/SearchField';
 import { TextButton } from '@/shared/ui/TextButton';
@@ -15,10 +17,9 @@ import { TopBar } from '@/shared/ui/TopBar';
 import { useBottomPadding } from '@/shared/ui/useBottomPadding';
 
 import { AddressResults } from './AddressResults';
-import { MAX_QUERY_LENGTH, useAddressSearch } from './useAddressSearch';
+import { useAddressSearch } from './useAddressSearch';
 import { PlanLoader } from '../detail/PlanLoader';
 import { FormSkeleton } from '../FormSkeleton';
-import { RowsSkeleton } from '../RowsSkeleton';
 
 function AddPlace({
   plan,

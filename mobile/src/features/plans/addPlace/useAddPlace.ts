@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import * as Haptics from 'expo-haptics';
 
+import { createPlanItem } from '@/features/videos/planItem';
 import { ApiError } from '@/shared/api/apiError';
 import { getData } from '@/shared/api/client';
 import type { GeocodeResult, Place, Plan } from '@/shared/api/types';
@@ -30,7 +31,7 @@ export function useAddPlace(
 
   async function addPlace(input: PlaceInput): Promise<void> {
     const place = await resolvePlace(input);
-    const items = [{ place, sourceVideoId: null, sourceStartSec: null }];
+    const items = [createPlanItem(place)];
     const { errorCode } = prepareAddition(plan, items);
     if (errorCode) throw new ApiError(errorCode);
 

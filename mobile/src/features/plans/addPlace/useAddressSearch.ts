@@ -12,9 +12,7 @@ import { createRateLimiter } from './rateLimiter';
 const DEBOUNCE_MS = 600;
 const MIN_REQUEST_INTERVAL_MS = 1000;
 
-export const MAX_QUERY_LENGTH = 200;
-
-export type AddressSearch =
+type AddressSearch =
   | { status: 'idle' | 'loading' }
   | { status: 'failed'; error: Error; refetch: () => void }
   | ({ status: 'loaded' } & GeocodeResponse);

@@ -4,12 +4,12 @@ import { useForm, useFormState, type Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { RootScreenProps } from '@/navigation/routes';
+import { MAX_PLACE_NAME_LENGTH } from '@/shared/api/limits';
 import type { Plan } from '@/shared/api/types';
 import { useDiscardGuard } from '@/shared/ui/useDiscardGuard';
 
 import { useAddPlace } from './useAddPlace';
 
-const MAX_NAME_LENGTH = 200;
 /** This screen, and the address search that opened it. */
 const SCREEN_COUNT = 2;
 
@@ -22,7 +22,7 @@ const pinSchema = z.object({
     .string()
     .trim()
     .min(1, 'Give this place a name.')
-    .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer.`),
+    .max(MAX_PLACE_NAME_LENGTH, `Use ${MAX_PLACE_NAME_LENGTH} characters or fewer.`),
   point: pointSchema.nullable().pipe(pointSchema),
 });
 

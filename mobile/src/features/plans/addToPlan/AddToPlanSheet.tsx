@@ -4,27 +4,20 @@ import { View } from 'react-native';
 
 import type { NewPlanItem } from '@/shared/api/types';
 import { Button } from '@/shared/ui/Button';
+import { RowsSkeleton } from '@/shared/ui/RowsSkeleton';
 import { Sheet } from '@/shared/ui/Sheet';
 
 import { LoadErrorNotice, NoPlansNotice } from './notices';
 import { PlanOptionRow } from './PlanOptionRow';
 import { useAddToPlan } from './useAddToPlan';
-import { RowsSkeleton } from '../RowsSkeleton';
 
 interface AddToPlanSheetProps {
   items: NewPlanItem[];
   title: string;
-  /** The title that "New plan" suggests. */
-  newPlanTitle?: string;
   onClose: () => void;
 }
 
-export function AddToPlanSheet({
-  items,
-  title,
-  newPlanTitle,
-  onClose,
-}: AddToPlanSheetProps): ReactNode {
+export function AddToPlanSheet({ items, title, onClose }: AddToPlanSheetProps): ReactNode {
   const navigation = useNavigation();
   const {
     data: options,
@@ -43,7 +36,7 @@ export function AddToPlanSheet({
 
   function handleNewPlan(): void {
     handleSave();
-    navigation.navigate('CreatePlan', { title: newPlanTitle, items });
+    navigation.navigate('CreatePlan', { items });
   }
 
   const footer = (

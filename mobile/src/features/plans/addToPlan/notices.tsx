@@ -51,7 +51,7 @@ export function LoadErrorNotice({
   return (
     <Notice
       illustration={<Icon name="cloud-offline-outline" size={30} color="brand" />}
-      title="Plans didn’t load"
+      title="Couldn’t load your plans"
       message={getErrorMessage(error)}
       action={<TextButton label="Retry" icon="refresh" onPress={onRetry} />}
     />

@@ -28,7 +28,7 @@ export function EmptyPlanCard(): ReactNode {
       </Picture>
       <Button
         label="Find videos"
-        icon="play"
+        icon="search"
         onPress={() => navigation.navigate('Tabs', { screen: 'Search' }, { pop: true })}
       />
     </>

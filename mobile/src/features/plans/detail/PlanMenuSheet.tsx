@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { hasDateRange } from '@/features/itinerary/days';
 import { canSplitIntoDays } from '@/features/itinerary/split/splitIntoDays';
 import { useShareItinerary } from '@/features/itinerary/useShareItinerary';
+import type { RootParams } from '@/navigation/routes';
 import type { Plan } from '@/shared/api/types';
 import { useCurrentUser } from '@/shared/session/useSession';
 import { ListRow } from '@/shared/ui/ListRow';
@@ -32,9 +33,9 @@ export function PlanMenuSheet({ plan, day, onOpenSheet, onClose }: PlanMenuSheet
     void shareItinerary(plan);
   }
 
-  function openEditor(): void {
+  function openEditor(mode: RootParams['EditPlan']['mode']): void {
     onClose();
-    navigation.navigate('EditPlan', { planId: plan.id });
+    navigation.navigate('EditPlan', { planId: plan.id, mode });
   }
 
   return (
@@ -59,7 +60,11 @@ export function PlanMenuSheet({ plan, day, onOpenSheet, onClose }: PlanMenuSheet
       )}
       <ListRow icon="people-outline" title="Members" onPress={() => onOpenSheet('members')} />
       {!hasDateRange(plan) && (
-        <ListRow icon="today-outline" title="Number of days" onPress={openEditor} />
+        <ListRow
+          icon="today-outline"
+          title="Number of days"
+          onPress={() => openEditor('dayCount')}
+        />
       )}
       {isOwner && (
         <>
@@ -67,7 +72,7 @@ export function PlanMenuSheet({ plan, day, onOpenSheet, onClose }: PlanMenuSheet
             icon="pencil-outline"
             title="Rename"
             trailing={<Text variant="secondary">Title and dates</Text>}
-            onPress={openEditor}
+            onPress={() => openEditor('rename')}
           />
           <ListRow
             icon="trash-outline"

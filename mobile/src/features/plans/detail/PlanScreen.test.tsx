@@ -55,7 +55,7 @@ describe('content', () => {
   it('opens a place in a maps app', async () => {
     await openSeededPlan({ items });
 
-    await pressButton('Open Hamdeok Beach in maps');
+    await pressButton('Open in maps: Hamdeok Beach');
     await pressButton(/^Google Maps/);
 
     expect(device.openedUrls).toEqual([expect.stringContaining('33.543200,126.669700')]);

@@ -11,6 +11,7 @@ import { FieldError } from '@/shared/ui/FieldError';
 import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
 
+import { DateRangeField, TitleField } from './PlanFields';
 import { PlanFormLayout } from './PlanFormLayout';
 import { useCreatePlan } from './useCreatePlan';
 import { getPlanCover } from '../list/planCover';
@@ -60,6 +61,8 @@ export function CreatePlanScreen(props: RootScreenProps<'CreatePlan'>): ReactNod
       cover={getPlanCover({ id: planId, videos: items.flatMap((item) => item.sourceVideo ?? []) })}
       footer={footer}
     >
+      <TitleField control={control} />
+      <DateRangeField control={control} />
       {items.length > 0 && <InitialPlaces items={items} />}
       {discardSheet}
     </PlanFormLayout>

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { MAX_PLAN_DAYS } from '@/shared/api/limits';
-import { formatCount } from '@/shared/format/text';
+import { DayCountStepper } from '@/features/itinerary/DayCountStepper';
+import { MAX_PLAN_DAYS, MAX_TITLE_LENGTH } from '@/shared/api/limits';
+import { countCharacters } from '@/shared/format/text';
 import { FieldError } from '@/shared/ui/FieldError';
-import { IconButton } from '@/shared/ui/IconButton';
 import { Text } from '@/shared/ui/Text';
 import { TextField } from '@/shared/ui/TextField';
 
 import { DateField } from './DateField';
-import { getTitleLength, MAX_TITLE_LENGTH, type PlanValues } from './planSchema';
+import type { PlanValues } from './planSchema';
 
 interface FieldProps {
   control: Control<PlanValues>;
@@ -23,7 +23,7 @@ export function TitleField({ control }: FieldProps): ReactNode {
   } = useController({ control, name: 'title' });
   const counter = (
     <Text aria-hidden variant="timestamp" className="pr-3.5">
-      {`${getTitleLength(value)}/${MAX_TITLE_LENGTH}`}
+      {`${countCharacters(value.trim())}/${MAX_TITLE_LENGTH}`}
     </Text>
   );
   return (
@@ -73,25 +73,7 @@ export function DayCountField({ control }: FieldProps): ReactNode {
       <Text variant="overline" color="subtle-foreground">
         Length
       </Text>
-      <View className="flex-row items-center rounded-full border border-outline bg-card p-[3px]">
-        <IconButton
-          icon="remove"
-          label="Remove a day"
-          isDisabled={value === 0}
-          onPress={() => onChange(value - 1)}
-        />
-        <View aria-live="polite" collapsable={false} className="flex-1">
-          <Text variant="rowTitle" className="text-center">
-            {value === 0 ? 'Just a list, no days' : formatCount(value, 'day')}
-          </Text>
-        </View>
-        <IconButton
-          icon="add"
-          label="Add a day"
-          isDisabled={value === MAX_PLAN_DAYS}
-          onPress={() => onChange(value + 1)}
-        />
-      </View>
+      <DayCountStepper value={value} min={0} max={MAX_PLAN_DAYS} onChange={onChange} />
     </View>
   );
 }

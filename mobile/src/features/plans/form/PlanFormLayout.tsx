@@ -8,7 +8,6 @@ import { Screen } from '@/shared/ui/Screen';
 import { TopBar } from '@/shared/ui/TopBar';
 import { useBottomPadding } from '@/shared/ui/useBottomPadding';
 
-import { DateRangeField, TitleField } from './PlanFields';
 import type { PlanValues } from './planSchema';
 import { PlanBanner } from '../list/PlanBanner';
 import type { PlanCover } from '../list/planCover';
@@ -43,11 +42,11 @@ interface PlanFormLayoutProps extends PreviewProps {
   headline: { overline: string; title: string; emphasis: string };
   /** The submit button, with any message about it. */
   footer: ReactNode;
-  /** Further fields and sheets. */
+  /** The fields and sheets. */
   children: ReactNode;
 }
 
-/** A screen with the title and date fields, below a preview of the plan's card. */
+/** A form screen with its fields below a preview of the plan's card. */
 export function PlanFormLayout({
   control,
   cover,
@@ -68,8 +67,6 @@ export function PlanFormLayout({
         <View className="grow gap-4 px-gutter">
           <Headline {...headline} />
           {hasPreview && <Preview control={control} cover={cover} />}
-          <TitleField control={control} />
-          <DateRangeField control={control} />
           {children}
           <View className="mt-auto gap-3">{footer}</View>
         </View>

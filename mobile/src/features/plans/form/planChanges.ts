@@ -1,8 +1,8 @@
 import type { Plan, PlanItem } from '@/shared/api/types';
+import { countDatedDays } from '@/shared/format/dates';
 import type { PlanChanges } from '@/shared/sync/writes';
 
 import type { PlanValues } from './planSchema';
-import { countDatedDays } from '../list/planSchedule';
 
 /** Returns only the edited fields, so that a save keeps concurrent changes to the others. */
 export function getPlanChanges(initial: PlanValues, values: PlanValues): PlanChanges {

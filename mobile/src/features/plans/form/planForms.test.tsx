@@ -145,7 +145,7 @@ describe('Create plan', () => {
   });
 });
 
-async function selectPlanOption(plan: Plan, option: 'Rename' | 'Delete') {
+async function selectPlanOption(plan: Plan, option: 'Rename' | 'Number of days' | 'Delete') {
   await renderApp();
   await openPlan(plan);
   await pressButton('Plan options');
@@ -203,7 +203,7 @@ describe('Rename', () => {
 
   it('sets the day count of a plan without dates', async () => {
     await selectPlanOption(seedPlan({ dayCount: 2 }), 'Rename');
-    await pressButton('Add a day');
+    await pressButton('More days');
     await pressButton('Save');
 
     expect(getSavedPlan()).toMatchObject({ dayCount: 3 });
@@ -236,7 +236,7 @@ describe('Rename', () => {
 
   it('deletes no place when the trip is shortened', async () => {
     await selectPlanOption(seedPlan({ dayCount: 3, items: scheduledItems }), 'Rename');
-    await pressButton('Remove a day');
+    await pressButton('Fewer days');
     await pressButton('Save');
     await pressButton('Shorten trip');
 
@@ -261,6 +261,22 @@ describe('Rename', () => {
     await pressButton('Back');
 
     expect(screen.getByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen();
+  });
+});
+
+describe('Number of days', () => {
+  it('offers a member neither the title nor the dates', async () => {
+    await selectPlanOption(seedPlan({ owner: jun, members: [mina] }), 'Number of days');
+
+    expect(screen.queryAllByLabelText(/^(Title|Start date|End date)/)).toEqual([]);
+  });
+
+  it('saves a member’s day count', async () => {
+    await selectPlanOption(seedPlan({ owner: jun, members: [mina] }), 'Number of days');
+    await pressButton('More days');
+    await pressButton('Save');
+
+    expect(getSavedPlan()).toMatchObject({ dayCount: 1 });
   });
 });
 

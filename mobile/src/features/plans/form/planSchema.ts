@@ -1,15 +1,8 @@
 import { z } from 'zod';
 
-import { MAX_PLAN_DAYS } from '@/shared/api/limits';
-
-import { countDatedDays } from '../list/planSchedule';
-
-export const MAX_TITLE_LENGTH = 40;
-
-/** Counts code points, as the server does. `title.length` would count an emoji twice. */
-export function getTitleLength(title: string): number {
-  return [...title.trim()].length;
-}
+import { MAX_PLAN_DAYS, MAX_TITLE_LENGTH } from '@/shared/api/limits';
+import { countDatedDays } from '@/shared/format/dates';
+import { countCharacters } from '@/shared/format/text';
 
 export const planSchema = z
   .object({
@@ -18,7 +11,7 @@ export const planSchema = z
       .trim()
       .min(1, 'Give your plan a title.')
       .refine(
-        (title) => getTitleLength(title) <= MAX_TITLE_LENGTH,
+        (title) => countCharacters(title) <= MAX_TITLE_LENGTH,
         `Use ${MAX_TITLE_LENGTH} characters or fewer.`,
       ),
     startDate: z.iso.date().nullable(),

@@ -10,12 +10,13 @@ import type { NewPlanItem } from '@/shared/api/types';
 import { useCurrentUser } from '@/shared/session/useSession';
 import { usePlans } from '@/shared/sync/usePlans';
 import { useWriteQueue } from '@/shared/sync/useWriteQueue';
+import { UNSYNCED_REVISION } from '@/shared/sync/writes';
 import { useDiscardGuard } from '@/shared/ui/useDiscardGuard';
 
 import { planSchema, type PlanValues } from './planSchema';
 import { removeRepeatedPlaces } from '../addToPlan/additions';
 import { generateInviteCode } from '../invite/inviteCode';
-import { UNSYNCED_REVISION, useShareInvite } from '../invite/useShareInvite';
+import { useShareInvite } from '../invite/useShareInvite';
 
 interface CreatePlan {
   planId: string;

@@ -10,9 +10,11 @@ import { TopBar } from '@/shared/ui/TopBar';
 
 import { Invitation, InvitationSkeleton } from './Invitation';
 import { useJoinPlan } from './useJoinPlan';
+import { useReturnToPlans } from '../detail/useReturnToPlans';
 
 function JoinPlan({ navigation, route }: RootScreenProps<'JoinPlan'>): ReactNode {
   const state = useJoinPlan(route.params.code);
+  const returnToPlans = useReturnToPlans();
 
   if (state.status === 'loading') return <InvitationSkeleton onCancel={navigation.goBack} />;
   if (state.status === 'open') return <Invitation {...state} onCancel={navigation.goBack} />;
@@ -31,10 +33,7 @@ function JoinPlan({ navigation, route }: RootScreenProps<'JoinPlan'>): ReactNode
             title={getCodeMessage('invite_expired')}
             message="This link or code no longer works. Ask your friend for a new one."
             sceneNames={['hanokBlossom', 'tombsMoonlight', 'nightMarket']}
-            action={{
-              label: 'See your plans',
-              onPress: () => navigation.popTo('Tabs', { screen: 'Plans' }),
-            }}
+            action={{ label: 'See your plans', onPress: returnToPlans }}
           />
         )}
       </ScrollView>

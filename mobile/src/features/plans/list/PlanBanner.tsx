@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { formatDateRange } from '@/shared/format/dates';
+import { formatDateRange, type DateRange } from '@/shared/format/dates';
 import { joinDetails } from '@/shared/format/text';
 import { applyOpacity, fixedColors } from '@/shared/theme/tokens';
 import { Badge } from '@/shared/ui/Badge';
@@ -10,7 +10,7 @@ import { Picture } from '@/shared/ui/Picture';
 import { Text } from '@/shared/ui/Text';
 
 import type { PlanCover } from './planCover';
-import { formatTripLength, type PlanDates } from './planSchedule';
+import { formatTripLength } from './planSchedule';
 
 const SCRIM_COLORS = [
   applyOpacity(fixedColors.scrim, 0),
@@ -24,7 +24,7 @@ export function useBannerHeight(): number {
 
 interface PlanBannerProps {
   title: string;
-  dates: PlanDates;
+  dates: DateRange;
   cover: PlanCover | undefined;
   badge?: string | null;
 }

@@ -6,6 +6,7 @@ import { formatCount } from '@/shared/format/text';
 import { usePlanSyncStatus } from '@/shared/sync/useSyncStatus';
 import { AvatarStack } from '@/shared/ui/Avatar';
 import { Icon } from '@/shared/ui/Icon';
+import { PendingMark } from '@/shared/ui/PendingMark';
 import { Text } from '@/shared/ui/Text';
 
 import { PlanBanner } from './PlanBanner';
@@ -13,7 +14,6 @@ import type { CoveredPlan } from './planCover';
 import { formatPlanDetails } from './planDetails';
 import { formatCountdown } from './planSchedule';
 import { PlanThumbnail } from './PlanThumbnail';
-import { PendingMark } from '../detail/item/PendingMark';
 
 interface CardContentProps extends CoveredPlan {
   isPending: boolean;

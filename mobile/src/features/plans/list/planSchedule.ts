@@ -1,27 +1,19 @@
 import { differenceInCalendarDays, parseISO } from 'date-fns';
 
 import type { Plan } from '@/shared/api/types';
-import { toDateString } from '@/shared/format/dates';
+import { countDatedDays, toDateString, type DateRange } from '@/shared/format/dates';
 import { formatCount } from '@/shared/format/text';
-
-export type PlanDates = Pick<Plan, 'startDate' | 'endDate'>;
 
 const statusOrder = ['ongoing', 'upcoming', 'undated', 'past'] as const;
 
-export type TripStatus = (typeof statusOrder)[number];
-
-/** Returns the inclusive number of days between the dates, or `null` unless both are set. */
-export function countDatedDays({ startDate, endDate }: PlanDates): number | null {
-  if (!startDate || !endDate) return null;
-  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate)) + 1;
-}
+type ScheduleStatus = (typeof statusOrder)[number];
 
 /** Returns 1 on `startDate`, 2 on the day after, and 0 on the day before. */
 export function getCurrentDay(startDate: string): number {
   return differenceInCalendarDays(new Date(), parseISO(startDate)) + 1;
 }
 
-export function getTripStatus({ startDate, endDate, dayCount }: Plan): TripStatus {
+export function getScheduleStatus({ startDate, endDate, dayCount }: Plan): ScheduleStatus {
   if (!startDate) return endDate && endDate < toDateString(new Date()) ? 'past' : 'undated';
   const currentDay = getCurrentDay(startDate);
   if (currentDay < 1) return 'upcoming';
@@ -30,7 +22,7 @@ export function getTripStatus({ startDate, endDate, dayCount }: Plan): TripStatu
 
 /** Returns "In 12 days", "Tomorrow", "Today" or "Day 2 of 4", or `null` for an undated or past trip. */
 export function formatCountdown(plan: Plan): string | null {
-  if (!plan.startDate || getTripStatus(plan) === 'past') return null;
+  if (!plan.startDate || getScheduleStatus(plan) === 'past') return null;
   const currentDay = getCurrentDay(plan.startDate);
   if (currentDay < 0) return `In ${formatCount(1 - currentDay, 'day')}`;
   if (currentDay === 0) return 'Tomorrow';
@@ -38,17 +30,17 @@ export function formatCountdown(plan: Plan): string | null {
 }
 
 /** Returns "Day trip" or "3 nights", or `null` unless `dates` is a valid range. */
-export function formatTripLength(dates: PlanDates): string | null {
+export function formatTripLength(dates: DateRange): string | null {
   const dayCount = countDatedDays(dates);
   if (dayCount === null || dayCount < 1) return null;
   return dayCount === 1 ? 'Day trip' : formatCount(dayCount - 1, 'night');
 }
 
 function comparePlans(first: Plan, second: Plan): number {
-  const status = getTripStatus(first);
+  const status = getScheduleStatus(first);
   const dateOrder = (first.startDate ?? '').localeCompare(second.startDate ?? '');
   return (
-    statusOrder.indexOf(status) - statusOrder.indexOf(getTripStatus(second)) ||
+    statusOrder.indexOf(status) - statusOrder.indexOf(getScheduleStatus(second)) ||
     (status === 'past' ? -dateOrder : dateOrder) ||
     Date.parse(second.createdAt) - Date.parse(first.createdAt)
   );

@@ -5,12 +5,13 @@ import { useServices } from '@/platform/services';
 import { getCodeMessage } from '@/shared/api/errorMessages';
 import { MAX_PLAN_MEMBERS } from '@/shared/api/limits';
 import type { Plan } from '@/shared/api/types';
+import { UNSYNCED_REVISION } from '@/shared/sync/writes';
 import { Button } from '@/shared/ui/Button';
 import { IconButton } from '@/shared/ui/IconButton';
 import { Text } from '@/shared/ui/Text';
 
 import { copyInviteLink, getInviteLink } from '../invite/inviteLink';
-import { UNSYNCED_REVISION, useShareInvite } from '../invite/useShareInvite';
+import { useShareInvite } from '../invite/useShareInvite';
 
 function describeInvite({ revision, members }: Plan): string {
   if (revision === UNSYNCED_REVISION) return 'The link and code work once this plan has synced.';

@@ -7,6 +7,7 @@ import { formatTimestamp } from '@/shared/format/text';
 import { TextButton } from '@/shared/ui/TextButton';
 import { useBottomPadding } from '@/shared/ui/useBottomPadding';
 
+import { PlacesViewTabs, type PlacesView } from './PlacesViewTabs';
 import type { TimelineEntry } from './timeline';
 import { TimelineMap } from './TimelineMap';
 import { TimelineRow } from './TimelineRow';
@@ -14,7 +15,6 @@ import { useActiveRowScroll } from './useActiveRowScroll';
 import type { PlaceActions } from './usePlaceActions';
 import type { Playback } from './usePlayback';
 import { VideoHeading } from './VideoHeading';
-import { ViewToggle, type PlacesView } from './ViewToggle';
 
 /** In a shorter window, divided by the font scale, the map takes the heading's space. */
 const MIN_HEIGHT_FOR_MAP_HEADING = 760;
@@ -82,7 +82,7 @@ export function PlacesPane({
       {/* A sticky header moves its child's style to a wrapper, so the layout needs an inner view. */}
       <View>
         <View className="flex-row items-center justify-between bg-background px-gutter py-2">
-          <ViewToggle selectedView={view} onSelect={selectView} />
+          <PlacesViewTabs selectedView={view} onSelect={selectView} />
           <TextButton label="Add all" onPress={actions.addAllToPlan} />
         </View>
       </View>

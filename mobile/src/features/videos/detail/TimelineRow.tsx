@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
+import { AddToPlanButton } from '@/features/plans/addToPlan/AddToPlanButton';
 import type { PlaceSummary } from '@/shared/api/types';
 import { categoryLabels } from '@/shared/format/labels';
 import { formatTimestamp } from '@/shared/format/text';
@@ -95,10 +96,9 @@ export const TimelineRow = memo(function TimelineRow({
           label={`Open in maps: ${place.name}`}
           onPress={() => onOpenInMaps(place)}
         />
-        <IconButton
-          icon={isPlanned ? 'checkmark' : 'add'}
-          variant={isPlanned ? 'positive' : 'outlined'}
-          label={`Add to plan: ${place.name}${isPlanned ? ', already in a plan' : ''}`}
+        <AddToPlanButton
+          placeName={place.name}
+          isPlanned={isPlanned}
           onPress={() => onAddToPlan(entry)}
         />
       </View>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 
 import { BookmarkButton } from '@/features/bookmarks/BookmarkButton';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -21,21 +22,22 @@ export function VideoScreen({ navigation, route }: RootScreenProps<'Video'>): Re
     if (video)
       return <VideoContent key={`${videoId}:${startSec}`} video={video} startSec={startSec} />;
     if (!error) return <VideoSkeleton />;
-    if (hasErrorCode(error, 'not_found')) {
-      return (
-        <EmptyState
-          title="Video unavailable"
-          message="This video is no longer on SeenThere. Places you saved from it stay in your plans."
-          action={{ label: 'Go back', onPress: () => navigation.goBack() }}
-        />
-      );
-    }
     return (
-      <ErrorState
-        title="Couldn’t load this video"
-        message={getErrorMessage(error)}
-        onRetry={() => void refetch()}
-      />
+      <ScrollView contentContainerClassName="grow">
+        {hasErrorCode(error, 'not_found') ? (
+          <EmptyState
+            title="Video unavailable"
+            message="This video is no longer on SeenThere. Places you saved from it stay in your plans."
+            action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+          />
+        ) : (
+          <ErrorState
+            title="Couldn’t load this video"
+            message={getErrorMessage(error)}
+            onRetry={refetch}
+          />
+        )}
+      </ScrollView>
     );
   }
 

@@ -6,7 +6,7 @@ import { getPlanWrites, type PlanWrite } from '../writes';
 import type { PlanCache } from './planCache';
 import { reusePlanParts } from './reusePlanParts';
 
-export interface PlanView {
+interface PlanView {
   /** The cached plan with its pending writes applied. */
   plan: Plan | undefined;
   /** The places that a pending write adds or edits. */

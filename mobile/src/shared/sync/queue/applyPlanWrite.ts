@@ -1,15 +1,17 @@
-import { differenceInCalendarDays, parseISO } from 'date-fns';
-
 import type { Member, NewPlanItem, Plan, PlanItem } from '@/shared/api/types';
+import { countDatedDays } from '@/shared/format/dates';
 
-import type { DayAssignment, PlanChanges, PlanWrite, QueuedWrite } from '../writes';
+import {
+  UNSYNCED_REVISION,
+  type DayAssignment,
+  type PlanChanges,
+  type PlanWrite,
+  type QueuedWrite,
+} from '../writes';
 
 function updatePlan(plan: Plan, changes: PlanChanges): Plan {
   const { title = plan.title, startDate = plan.startDate, endDate = plan.endDate } = changes;
-  const dayCount =
-    startDate && endDate
-      ? differenceInCalendarDays(parseISO(endDate), parseISO(startDate)) + 1
-      : (changes.dayCount ?? plan.dayCount);
+  const dayCount = countDatedDays({ startDate, endDate }) ?? changes.dayCount ?? plan.dayCount;
   const items = plan.items.map((item) =>
     item.day !== null && item.day > dayCount ? { ...item, day: null } : item,
   );
@@ -32,7 +34,7 @@ function createPlan(
     members: [{ id: owner.id, displayName: owner.displayName }],
     inviteCode: write.inviteCode,
     inviteActive: true,
-    revision: 0,
+    revision: UNSYNCED_REVISION,
     createdAt,
     updatedAt: createdAt,
     items: [],

@@ -65,7 +65,7 @@ describe('note', () => {
     await pressButton('Add a note');
     await fillField('Note', '썰물');
 
-    expect(screen.getByText('2 / 500')).toBeOnTheScreen();
+    expect(screen.getByText('2/500')).toBeOnTheScreen();
   });
 
   it.each(['Save note', 'Close'])('shows on the row after %p', async (buttonName) => {

@@ -33,7 +33,7 @@ function NoteField({ note, onChange }: NoteFieldProps): ReactNode {
         onChangeText={changeDraft}
       />
       <Text variant="timestamp" className="mb-3 mt-1.5 self-end px-1">
-        {`${text.length} / ${MAX_NOTE_LENGTH}`}
+        {`${text.length}/${MAX_NOTE_LENGTH}`}
       </Text>
     </>
   );

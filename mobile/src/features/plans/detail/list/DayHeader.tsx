@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatDayName, getDayItems, isUsingDays, type Day } from '@/features/itinerary/days';
-import { formatRouteLength } from '@/features/itinerary/formatDistance';
+import { formatDaySummary } from '@/features/itinerary/formatDistance';
 import { canSplitIntoDays } from '@/features/itinerary/split/splitIntoDays';
 import { useShortenRoute } from '@/features/itinerary/useShortenRoute';
 import type { Plan } from '@/shared/api/types';
-import { formatCount } from '@/shared/format/text';
 import { Text } from '@/shared/ui/Text';
 import { TextButton } from '@/shared/ui/TextButton';
 
@@ -23,7 +22,6 @@ export function DayHeader({ plan, day, onSplit }: DayHeaderProps): ReactNode {
   const shortenRoute = useShortenRoute(plan);
   const items = getDayItems(plan, day);
   const hasDays = isUsingDays(plan);
-  const routeLength = day === null ? null : formatRouteLength(items);
   return (
     <View className="px-gutter">
       <View className="min-h-11 flex-row flex-wrap items-center gap-x-2">
@@ -32,7 +30,7 @@ export function DayHeader({ plan, day, onSplit }: DayHeaderProps): ReactNode {
             {hasDays ? formatDayName(day) : 'Places'}
           </Text>
           {hasDays && items.length > 0 && (
-            <Text variant="secondary">{routeLength ?? formatCount(items.length, 'place')}</Text>
+            <Text variant="secondary">{formatDaySummary(plan, day)}</Text>
           )}
         </View>
         {day === null && canSplitIntoDays(plan) && (

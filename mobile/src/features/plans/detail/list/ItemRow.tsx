@@ -5,12 +5,12 @@ import { VisitedToggle } from '@/features/itinerary/VisitedToggle';
 import type { PlaceSummary, PlanItem } from '@/shared/api/types';
 import { CategoryNumber } from '@/shared/ui/CategoryIcon';
 import { IconButton } from '@/shared/ui/IconButton';
+import { PendingMark } from '@/shared/ui/PendingMark';
 import { Text } from '@/shared/ui/Text';
 
 import { DragHandle } from './DragHandle';
 import { MomentButton } from './MomentButton';
 import { RouteLeg } from './RouteLeg';
-import { PendingMark } from '../item/PendingMark';
 
 /** Below this width, at the user's text size, the name needs the thumbnail's room. */
 const MIN_WIDTH_FOR_THUMBNAIL = 350;
@@ -97,7 +97,7 @@ export const ItemRow = memo(function ItemRow({
           <IconButton
             icon="navigate-outline"
             iconSize={19}
-            label={`Open ${place.name} in maps`}
+            label={`Open in maps: ${place.name}`}
             onPress={() => onOpenInMaps(place)}
           />
           {thumbnailUrl !== undefined && hasRoomForThumbnail && (

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatDayName, getDayItems } from '@/features/itinerary/days';
-import { formatRouteLength } from '@/features/itinerary/formatDistance';
+import { formatDayName } from '@/features/itinerary/days';
+import { formatDaySummary } from '@/features/itinerary/formatDistance';
 import type { RootScreenProps } from '@/navigation/routes';
 import type { Plan } from '@/shared/api/types';
 import { formatCount, joinDetails } from '@/shared/format/text';
@@ -18,9 +18,7 @@ import { PlanMapLayout } from './PlanMapLayout';
 
 function formatSummary(plan: Plan, filter: DayFilter): string {
   if (filter === 'all') return formatCount(plan.items.length, 'place');
-  const items = getDayItems(plan, filter);
-  const routeLength = filter === null ? null : formatRouteLength(items);
-  return joinDetails(formatDayName(filter), routeLength ?? formatCount(items.length, 'place'));
+  return joinDetails(formatDayName(filter), formatDaySummary(plan, filter));
 }
 
 function FullScreenMap({ plan, initialDay }: { plan: Plan; initialDay?: number }): ReactNode {

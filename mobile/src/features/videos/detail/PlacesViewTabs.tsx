@@ -11,12 +11,12 @@ const options = [
 
 export type PlacesView = (typeof options)[number]['view'];
 
-interface ViewToggleProps {
+interface PlacesViewTabsProps {
   selectedView: PlacesView;
   onSelect: (view: PlacesView) => void;
 }
 
-export function ViewToggle({ selectedView, onSelect }: ViewToggleProps): ReactNode {
+export function PlacesViewTabs({ selectedView, onSelect }: PlacesViewTabsProps): ReactNode {
   return (
     <View role="tablist" className="flex-row rounded-full bg-subtle px-1">
       {options.map(({ view, label, icon }) => {

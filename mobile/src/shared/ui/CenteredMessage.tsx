@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from './Text';
 
-interface StateMessageProps {
+interface CenteredMessageProps {
   illustration: ReactNode;
   title: string;
   message: string;
@@ -12,12 +12,12 @@ interface StateMessageProps {
 }
 
 /** The centred layout that empty and error states share. */
-export function StateMessage({
+export function CenteredMessage({
   illustration,
   title,
   message,
   children,
-}: StateMessageProps): ReactNode {
+}: CenteredMessageProps): ReactNode {
   return (
     <View className="grow items-center justify-center px-8 py-6">
       {illustration}

@@ -10,14 +10,14 @@ import { Text } from '@/shared/ui/Text';
 
 import { formatRouteLength } from '../formatDistance';
 
-interface DayCompleteCardProps {
+interface AllVisitedCardProps {
   items: PlanItem[];
   /** The next day that has places, if any. */
   nextDay: number | undefined;
   onSelectDay: (day: number) => void;
 }
 
-export function DayCompleteCard({ items, nextDay, onSelectDay }: DayCompleteCardProps): ReactNode {
+export function AllVisitedCard({ items, nextDay, onSelectDay }: AllVisitedCardProps): ReactNode {
   return (
     <View className="overflow-hidden rounded-card border border-outline bg-card">
       <Picture source={scenes.tombsMoonlight} className="aspect-[2]" />

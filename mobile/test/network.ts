@@ -28,6 +28,9 @@ export class TestNetwork {
   private readonly serverFetch;
   private rules: { pattern: RequestPattern; interceptor: Interceptor }[] = [];
 
+  private resolveClosed = () => {};
+  private readonly closed = new Promise<void>((resolve) => (this.resolveClosed = resolve));
+
   constructor(server: FakeServer) {
     this.serverFetch = createFakeFetch(server);
   }
@@ -41,8 +44,17 @@ export class TestNetwork {
     const forward = () => this.serverFetch(request);
     const rule = this.rules.find(({ pattern }) => matchesPattern(requestLine, pattern));
     if (!rule) return forward();
-    return Promise.race([rule.interceptor(forward), rejectOnAbort(request.signal)]);
+    return Promise.race([
+      rule.interceptor(forward),
+      rejectOnAbort(request.signal),
+      this.closed.then(throwNetworkError),
+    ]);
   };
+
+  /** Fails the stalled requests, whose timeouts would otherwise keep Jest from exiting. */
+  close(): void {
+    this.resolveClosed();
+  }
 
   getRequests(pattern: RequestPattern): string[] {
     return this.requests.filter((requestLine) => matchesPattern(requestLine, pattern));

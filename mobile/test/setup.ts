@@ -8,7 +8,7 @@ import { act, cleanup, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { toast } from 'sonner-native';
 
-import { resetEnvironment } from './environment';
+import { network, resetEnvironment } from './environment';
 import { resetNativeModules } from './mocks/nativeModules';
 
 setUpTests();
@@ -34,6 +34,7 @@ beforeEach(async () => {
 
 afterEach(async () => {
   await cleanup();
+  network.close();
   await act(() => void toast.dismiss());
   jest.useRealTimers();
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressCard } from '@test/actions';
+import { goOffline, pressButton, pressCard } from '@test/actions';
 import { network, server } from '@test/environment';
 import { articles, regions, videos } from '@test/fixtures';
 import { renderApp } from '@test/renderApp';
@@ -50,4 +50,11 @@ it('loads a failed section on Retry', async () => {
   await pressButton('Retry');
 
   expect(screen.getByRole('heading', { name: 'Popular regions' })).toBeOnTheScreen();
+});
+
+it('points to plans and bookmarks on an offline start', async () => {
+  await goOffline();
+  await renderApp();
+
+  expect(screen.getByText(/plans and bookmarks are still available/)).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ import { RegionCard, RegionCardSkeleton } from '@/features/regions/RegionCard';
 import { VideoCard } from '@/features/videos/VideoCard';
 import { VideoCardSkeleton } from '@/features/videos/VideoCardSkeleton';
 import type { TabScreenProps } from '@/navigation/routes';
+import { isConnectionError } from '@/shared/api/apiError';
 import { getErrorMessage } from '@/shared/api/errorMessages';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { ErrorState } from '@/shared/ui/ErrorState';
@@ -18,6 +19,12 @@ import { HomeHeader } from './HomeHeader';
 import { HomeSection } from './HomeSection';
 import { Shortcuts } from './Shortcuts';
 import { useHomeFeed } from './useHomeFeed';
+
+function getFeedErrorMessage(error: Error): string {
+  return isConnectionError(error)
+    ? 'Trip ideas need a connection. Your plans and bookmarks are still available.'
+    : getErrorMessage(error);
+}
 
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
   const { regions, articles, videos, error, isEmpty, refetch } = useHomeFeed();
@@ -61,7 +68,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
         {error && (
           <ErrorState
             title="Couldn’t load ideas"
-            message={getErrorMessage(error)}
+            message={getFeedErrorMessage(error)}
             onRetry={refetch}
           />
         )}

@@ -41,8 +41,8 @@ export function LinkLookup({ link, onFinish }: LinkLookupProps): ReactNode {
       )}
       {videos?.length === 0 && (
         <EmptyState
-          title="This video isn’t on SeenThere yet"
-          message="Search its region to find other videos with their places mapped."
+          title="Not on SeenThere yet"
+          message="We haven’t mapped this video’s places. Search its region to find other videos."
           sceneNames={['hanokBlossom', 'seasideCafe', 'nightMarket']}
           action={{ label: 'Browse videos', onPress: onFinish }}
         />

@@ -158,6 +158,6 @@ describe('a pasted YouTube link', () => {
     await openSearch();
     await fillField('Search videos', 'https://youtu.be/abcdefghijk');
 
-    expect(screen.getByText('This video isn’t on SeenThere yet')).toBeOnTheScreen();
+    expect(screen.getByText('Not on SeenThere yet')).toBeOnTheScreen();
   });
 });

@@ -10,7 +10,7 @@ interface Person {
   displayName: string;
 }
 
-const fills = Object.values(categoryColors);
+const fills = Object.values(categoryColors).filter((color) => color !== categoryColors.other);
 
 function getFill(userId: string): string | undefined {
   const checksum = [...userId].reduce((sum, character) => sum + character.charCodeAt(0), 0);

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from './Button';
 import { FieldError } from './FieldError';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+import { dismissToasts } from './toast';
 
 interface ConfirmSheetProps {
   title: string;
@@ -34,6 +35,9 @@ export function ConfirmSheet({
   onClose,
   children,
 }: ConfirmSheetProps): ReactNode {
+  // A toast from an earlier action would cover the confirm button.
+  useEffect(() => dismissToasts(), []);
+
   return (
     <Sheet title={title} onClose={onClose}>
       <View className="gap-3">

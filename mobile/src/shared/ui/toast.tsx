@@ -84,6 +84,10 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   AccessibilityInfo.announceForAccessibility(description ? `${message} ${description}` : message);
 }
 
+export function dismissToasts(): void {
+  toast.dismiss();
+}
+
 /** Toasts appear at the bottom, because nothing may cover the video player. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();

@@ -28,6 +28,15 @@ it('copies the invite link', async () => {
   expect(device.copiedTexts).toEqual([`${FAKE_API_URL}/join/${plan.inviteCode}`]);
 });
 
+it('dismisses an earlier toast when a confirmation opens', async () => {
+  await openMembers();
+  await pressButton('Copy invite link');
+  const toast = screen.getByText('Invite link copied');
+  await pressButton('Reset invite link');
+
+  expect(toast).not.toBeOnTheScreen();
+});
+
 describe('the owner', () => {
   it('shares the new link after a reset', async () => {
     const plan = await openMembers();

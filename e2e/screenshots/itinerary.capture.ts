@@ -69,3 +69,13 @@ test('day guide', async ({ page, account }) => {
   await pressButton(page, /as visited$/);
   await captureScreen(page, 'itinerary-guide-offline');
 });
+
+test('day count', async ({ page, account }) => {
+  await seedPlan(account, { title, items: await fetchItems(account, 'Jeju', 4) });
+  await signIn(page, account);
+  await openPlan(page, title);
+  await pressButton(page, 'Plan options');
+  await pressButton(page, /^Number of days/);
+  await pressButton(page, 'More days');
+  await captureScreen(page, 'itinerary-day-count');
+});

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { BookmarksScreen } from '@/features/bookmarks/BookmarksScreen';
 import { HomeScreen } from '@/features/home/HomeScreen';
-import { SearchScreen } from '@/features/search/SearchScreen';
 import { PlansScreen } from '@/features/plans/list/PlansScreen';
+import { SearchScreen } from '@/features/search/SearchScreen';
 
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';

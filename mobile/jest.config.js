@@ -10,7 +10,6 @@ const untranspiledPackages = [
   '@shopify/flash-list',
   'expo',
   'immer',
-  'jest-expo',
   'kdbush',
   'nativewind',
   'openapi-msw',

@@ -88,6 +88,14 @@ export function installFakeTimers(now?: Date): void {
   });
 }
 
+const TIME_STEP_MS = 50;
+
+/** Lets promises settle after each step. Doing so after each timer is slow while an animation runs. */
 export function advanceTime(durationMs: number): Promise<void> {
-  return runOutsideApp(() => jest.advanceTimersByTimeAsync(durationMs));
+  return runOutsideApp(async () => {
+    for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += TIME_STEP_MS) {
+      jest.advanceTimersByTime(Math.min(TIME_STEP_MS, durationMs - elapsedMs));
+      await new Promise((resolve) => setImmediate(resolve));
+    }
+  });
 }

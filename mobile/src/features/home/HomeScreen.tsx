@@ -31,6 +31,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
   const refreshControl = useRefreshControl(refetch);
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
+  const hasCatalog = videos.isLoading || Boolean(videos.items?.length);
 
   return (
     <Screen>
@@ -48,7 +49,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
           cardSkeleton={<RegionCardSkeleton />}
           renderCard={(region) => <RegionCard region={region} />}
         />
-        <Shortcuts />
+        {hasCatalog && <Shortcuts />}
         <HomeSection
           title="Magazine"
           section={articles}

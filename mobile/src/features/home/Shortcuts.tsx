@@ -18,7 +18,7 @@ function Shortcut({ icon, label, onPress }: ShortcutProps): ReactNode {
       role="button"
       aria-label={label}
       onPress={onPress}
-      className="grow gap-1 rounded-card border border-outline bg-card py-3 pl-3.5 pr-1 active:opacity-70"
+      className="grow gap-1 rounded-card border border-outline bg-card px-3.5 py-3 active:opacity-70"
     >
       <Icon name={icon} size={22} color="brand" />
       <Text variant="cardTitle">{label}</Text>

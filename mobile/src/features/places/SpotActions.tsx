@@ -1,15 +1,13 @@
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AddToPlanSheet } from '@/features/plans/addToPlan/AddToPlanSheet';
 import { createPlanItem } from '@/features/videos/planItem';
 import type { PlaceAppearance, PlaceSummary } from '@/shared/api/types';
 import { Button } from '@/shared/ui/Button';
+import { useIsSmallScreen } from '@/shared/ui/useIsSmallScreen';
 
 import { useOpenInMaps } from './useOpenInMaps';
-
-/** In a narrower window, the two buttons share a row only without their icons. */
-const MIN_WIDTH_FOR_ICONS = 350;
 
 interface SpotActionsProps {
   place: PlaceSummary;
@@ -20,7 +18,8 @@ interface SpotActionsProps {
 export function SpotActions({ place, appearance }: SpotActionsProps): ReactNode {
   const { openInMaps, mapsSheet } = useOpenInMaps();
   const [isAdding, setIsAdding] = useState(false);
-  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
+  // On a small screen the two buttons share a row only without their icons.
+  const hasIcons = !useIsSmallScreen();
   return (
     <View className="flex-row flex-wrap gap-2">
       <Button

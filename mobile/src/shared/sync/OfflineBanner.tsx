@@ -4,16 +4,16 @@ import { View } from 'react-native';
 import { formatCount } from '@/shared/format/text';
 import { Icon } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
+import { useIsSmallScreen } from '@/shared/ui/useIsSmallScreen';
 
 import { RejectionNotice } from './RejectionNotice';
 import { useIsOffline, useSyncStatus } from './useSyncStatus';
 
 function OfflineStatus(): ReactNode {
   const { pendingCount } = useSyncStatus();
+  const idleDetail = useIsSmallScreen() ? 'changes sync later' : 'changes sync when you’re back';
   const detail =
-    pendingCount > 0
-      ? `${formatCount(pendingCount, 'change')} waiting to sync`
-      : 'changes sync when you’re back';
+    pendingCount > 0 ? `${formatCount(pendingCount, 'change')} waiting to sync` : idleDetail;
   return (
     <View
       accessible

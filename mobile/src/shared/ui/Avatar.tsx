@@ -12,18 +12,24 @@ interface Person {
 
 const fills = Object.values(categoryColors).filter((color) => color !== categoryColors.other);
 
-function getFill(userId: string): string | undefined {
-  const checksum = [...userId].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+function getFill(displayName: string): string | undefined {
+  const checksum = [...displayName].reduce((sum, character) => sum + character.charCodeAt(0), 0);
   return fills[checksum % fills.length];
 }
 
-export function Avatar({ user, size = 36 }: { user: Person; size?: number }): ReactNode {
+export function Avatar({
+  user,
+  size = 36,
+}: {
+  user: Pick<Person, 'displayName'>;
+  size?: number;
+}): ReactNode {
   const [initial = ''] = user.displayName;
   return (
     <View
       aria-hidden
       className="items-center justify-center rounded-full"
-      style={{ width: size, height: size, backgroundColor: getFill(user.id) }}
+      style={{ width: size, height: size, backgroundColor: getFill(user.displayName) }}
     >
       <Text
         variant="label"

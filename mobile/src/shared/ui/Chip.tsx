@@ -33,7 +33,7 @@ export function Chip({
       aria-label={accessibleName ?? label}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      className="min-h-11 justify-center active:opacity-70"
+      className="min-h-11 justify-center py-1 active:opacity-70"
     >
       <View
         className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1 ${surfaceClass}`}

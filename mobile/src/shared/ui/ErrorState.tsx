@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from './Button';
 import { CenteredMessage } from './CenteredMessage';
 import { Icon } from './Icon';
+import { useIsSmallScreen } from './useIsSmallScreen';
 
 interface ErrorStateProps {
   /** What failed, such as "Couldn’t load videos". */
@@ -14,7 +15,8 @@ interface ErrorStateProps {
 }
 
 export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactNode {
-  const illustration = (
+  // On a small screen the illustration would push Retry out of view.
+  const illustration = !useIsSmallScreen() && (
     <View className="rounded-full border border-dashed border-outline p-2.5">
       <View className="h-20 w-20 items-center justify-center rounded-full bg-brand-subtle">
         <Icon name="cloud-offline-outline" size={34} color="brand" />

@@ -113,7 +113,7 @@ export function Invitation({
         <LinearGradient colors={STATUS_BAR_SCRIM} style={{ height: 96 }} />
       </Picture>
       <View className="items-center px-gutter py-3">
-        <Avatar user={{ id: invite.planId, displayName: invite.ownerName }} size={52} />
+        <Avatar user={{ displayName: invite.ownerName }} size={52} />
         <Text variant="overline" className="mb-1 mt-3.5 text-center">
           {`${invite.ownerName} invited you to`}
         </Text>

@@ -10,7 +10,6 @@ import { Button } from '@/shared/ui/Button';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { ErrorState } from '@/shared/ui/ErrorState';
 import { Headline } from '@/shared/ui/Headline';
-import { IconButton } from '@/shared/ui/IconButton';
 import { Screen } from '@/shared/ui/Screen';
 import { TextButton } from '@/shared/ui/TextButton';
 import { useRefreshControl } from '@/shared/ui/useRefreshControl';
@@ -21,7 +20,7 @@ import { PlansSkeleton } from './PlansSkeleton';
 import { usePlanList } from './usePlanList';
 import { JoinWithCodeSheet } from '../invite/JoinWithCodeSheet';
 
-/** With more plans the end of the list is off screen, so Join moves to the header. */
+/** With more plans the end of the list is off screen, so Join moves to its start. */
 const MAX_VISIBLE_PLAN_COUNT = 3;
 
 function getCardSize(index: number): 'large' | 'compact' {
@@ -45,21 +44,14 @@ export function PlansScreen({ navigation }: TabScreenProps<'Plans'>): ReactNode 
     icon: 'add',
     onPress: (): void => navigation.navigate('CreatePlan'),
   } as const;
-  const joinAction = {
-    label: 'Join with a code',
-    icon: 'ticket-outline',
-    onPress: (): void => setIsJoinSheetOpen(true),
-  } as const;
   const isLongList = (plans?.length ?? 0) > MAX_VISIBLE_PLAN_COUNT;
-  const headerActions = (
-    <View className="flex-row items-center gap-1">
-      {isLongList && <IconButton {...joinAction} variant="outlined" iconSize={19} />}
-      <Button {...createAction} size="small" />
-    </View>
-  );
   const joinButton = (
-    <View className="items-center pb-3">
-      <TextButton {...joinAction} />
+    <View className={isLongList ? '-mt-1 items-start px-gutter pb-1' : 'items-center pb-3'}>
+      <TextButton
+        label="Join with a code"
+        icon="ticket-outline"
+        onPress={() => setIsJoinSheetOpen(true)}
+      />
     </View>
   );
   return (
@@ -68,7 +60,7 @@ export function PlansScreen({ navigation }: TabScreenProps<'Plans'>): ReactNode 
         overline={plans?.length ? formatCount(plans.length, 'plan') : 'Trips with friends'}
         title="Your"
         emphasis="plans"
-        action={!isEmpty && headerActions}
+        action={!isEmpty && <Button {...createAction} size="small" />}
         className="px-gutter pb-3 pt-2"
       />
       {plans?.length ? (
@@ -81,6 +73,7 @@ export function PlansScreen({ navigation }: TabScreenProps<'Plans'>): ReactNode 
           // By default, a new first plan would be inserted above the visible area.
           maintainVisibleContentPosition={{ disabled: true }}
           refreshControl={refreshControl}
+          ListHeaderComponent={isLongList ? joinButton : null}
           ListFooterComponent={isLongList ? null : joinButton}
         />
       ) : (

@@ -28,6 +28,8 @@ from config.settings import (  # noqa: E402
 INSTALLED_APPS += ["corsheaders", "devserver"]
 ROOT_URLCONF = "devserver.urls"
 LOGGING = configure_logging(as_json=False)
+# A line per successful request would scroll the sign-in code and the QR code out of the terminal.
+LOGGING["loggers"]["django_structlog"] = {"level": "WARNING"}
 
 # Phones reach the server over plain HTTP, at whichever address this machine has on the network.
 ALLOWED_HOSTS = ["*"]

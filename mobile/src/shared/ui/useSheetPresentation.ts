@@ -1,7 +1,7 @@
 import type { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent, useRef, type RefObject } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 
 import { SetOpenSheetCountContext } from './SheetHost';
 
@@ -26,7 +26,7 @@ export function useSheetPresentation(onClose: () => void): SheetPresentation {
   // The newest listener gets the press, so subscribing again would put a covered sheet first.
   const closeSheet = useEffectEvent(onClose);
   useEffect(() => {
-    if (!isFocused) return;
+    if (!isFocused || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       closeSheet();
       return true;

@@ -46,9 +46,8 @@ CORS_ALLOW_HEADERS = ["authorization", "content-type", "idempotency-key", "if-no
 CORS_EXPOSE_HEADERS = ["etag", "retry-after", "x-request-id"]
 
 STORAGES["staticfiles"] = {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"}
-SERVESTATIC_USE_FINDERS = True
-SERVESTATIC_AUTOREFRESH = True
-SERVESTATIC_MAX_AGE = 0
+# `devserver.urls` serves static files from their source directories instead.
+STATIC_ROOT = None
 
 # End-to-end tests sign in many times from one address.
 for scope in (

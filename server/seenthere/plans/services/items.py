@@ -14,6 +14,9 @@ from seenthere.plans.models import MAX_ITEM_COUNT, Plan, PlanItem
 from seenthere.plans.services.plans import resize_plan
 from seenthere.plans.services.revisions import lock_plan, save_revision
 
+# Callers roll back their whole transaction on an error, so a savepoint only adds two round trips.
+atomic_write = transaction.atomic(savepoint=False)
+
 
 class NewItem(TypedDict):
     place_id: UUID
@@ -32,7 +35,7 @@ class DayAssignment(TypedDict):
     day: int | None
 
 
-@transaction.atomic
+@atomic_write
 def add_item(*, user: User, plan_id: UUID, **item: Unpack[NewItem]) -> Plan:
     plan = lock_plan(user=user, plan_id=plan_id)
     if not _append_items(plan, user, [item]):
@@ -41,7 +44,7 @@ def add_item(*, user: User, plan_id: UUID, **item: Unpack[NewItem]) -> Plan:
     return plan
 
 
-@transaction.atomic
+@atomic_write
 def add_items(*, user: User, plan_id: UUID, items: Sequence[NewItem]) -> Plan:
     """Add the `items` whose place is not in the plan yet: all of them, or none on an error."""
     plan = lock_plan(user=user, plan_id=plan_id)
@@ -50,7 +53,7 @@ def add_items(*, user: User, plan_id: UUID, items: Sequence[NewItem]) -> Plan:
     return plan
 
 
-@transaction.atomic
+@atomic_write
 def update_item(*, user: User, plan_id: UUID, place_id: UUID, **fields: Unpack[ItemFields]) -> Plan:
     plan = lock_plan(user=user, plan_id=plan_id)
     matching_items = plan.items.filter(place_id=place_id)
@@ -62,7 +65,7 @@ def update_item(*, user: User, plan_id: UUID, place_id: UUID, **fields: Unpack[I
     return plan
 
 
-@transaction.atomic
+@atomic_write
 def remove_item(*, user: User, plan_id: UUID, place_id: UUID) -> Plan:
     """Remove the item. It is no error if another member removed it first."""
     plan = lock_plan(user=user, plan_id=plan_id)
@@ -73,7 +76,7 @@ def remove_item(*, user: User, plan_id: UUID, place_id: UUID) -> Plan:
     return plan
 
 
-@transaction.atomic
+@atomic_write
 def reorder_items(*, user: User, plan_id: UUID, place_ids: Sequence[UUID]) -> Plan:
     """Move the items of `place_ids` to the start of the plan, in that sequence."""
     plan = lock_plan(user=user, plan_id=plan_id)
@@ -83,7 +86,7 @@ def reorder_items(*, user: User, plan_id: UUID, place_ids: Sequence[UUID]) -> Pl
     return plan
 
 
-@transaction.atomic
+@atomic_write
 def assign_days(
     *, user: User, plan_id: UUID, items: Sequence[DayAssignment], day_count: int | None = None
 ) -> Plan:

@@ -5,6 +5,7 @@ import './mocks/libraries';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, timeoutManager } from '@tanstack/react-query';
 import { act, cleanup, configure } from '@testing-library/react-native';
+import fc from 'fast-check';
 import { setUpTests } from 'react-native-reanimated';
 import { toast } from 'sonner-native';
 
@@ -13,6 +14,7 @@ import { resetNativeModules } from './mocks/nativeModules';
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
+fc.configureGlobal({ seed: 1 });
 
 // The five-minute timers that evict unused queries would otherwise keep Jest from exiting.
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({

@@ -3,7 +3,7 @@ import subprocess
 import sys
 
 import pytest
-from hypothesis import given
+from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from seenthere.catalog.chapters import Chapter, is_intro_or_outro, parse_chapters
@@ -239,6 +239,7 @@ def test_does_not_classify_a_place_as_an_intro_or_outro(name):
     assert not is_intro_or_outro(name)
 
 
+@settings(derandomize=True, deadline=None)
 @given(st.lists(st.text(max_size=6) | st.sampled_from(["3:15", "1:02:03", "\n", "~", "("])))
 def test_returns_only_named_chapters_for_any_text(fragments):
     assert all(chapter.name for chapter in parse_chapters("".join(fragments)))

@@ -31,7 +31,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
   const refreshControl = useRefreshControl(refetch);
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
-  const hasCatalog = videos.isLoading || Boolean(videos.items?.length);
+  const isCatalogReachable = videos.isLoading || videos.items !== undefined;
 
   return (
     <Screen>
@@ -49,7 +49,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
           cardSkeleton={<RegionCardSkeleton />}
           renderCard={(region) => <RegionCard region={region} />}
         />
-        {hasCatalog && <Shortcuts />}
+        {isCatalogReachable && <Shortcuts />}
         <HomeSection
           title="Magazine"
           section={articles}
